@@ -1,0 +1,23 @@
+import type { ComponentType } from 'react';
+
+import type { SynthesisNode } from '../../synthesis/SynthesisContext';
+import type { AudioStream } from '../audioOutput/AudioOutput';
+
+export interface BackingTrackPlayback {
+  /** Stops the track and closes its file. Call it before closing the stream. */
+  release(): void;
+}
+
+export interface BackingTrackPlayer {
+  /** Renders nothing. It must stay mounted at the app's root. */
+  Host: ComponentType;
+  /**
+   * Streams the file at `uri` in a loop into `destination`. The track advances only while `stream`
+   * runs, so it follows pause and resume. Rejects when the file cannot be played.
+   */
+  playTrack(
+    stream: AudioStream,
+    uri: string,
+    destination: SynthesisNode,
+  ): Promise<BackingTrackPlayback>;
+}
