@@ -13,7 +13,7 @@ export const entitlementSchema = z.object({
   verifiedAt: z.iso.datetime().nullable().catch(null),
   freeCustomUsed: z.int().min(0).max(FREE_CUSTOM_SESSION_LIMIT).catch(0),
   /** Set from the start of a purchase until it is acknowledged or has failed. */
-  purchaseInProgress: z.boolean().catch(false),
+  purchaseStartedAt: z.iso.datetime().nullable().catch(null),
 });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;

@@ -5,15 +5,29 @@ export interface PickedFile {
   sizeBytes: number | null;
 }
 
+export class DiskFullError extends Error {
+  override name = 'DiskFullError';
+}
+
 /** The system file picker and the app's directory of backing tracks. */
 export interface TrackStorage {
   /** Resolves with null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  /** Resolves with the size of the copy in bytes. */
+  /** Deletes the picker's temporary copy, where the platform makes one. The original is kept. */
+  releasePickedFile(pickedFile: PickedFile): Promise<void>;
+  /**
+   * Resolves with the size of the copy in bytes. Rejects with `DiskFullError` when it does not fit.
+   * Any rejection can leave a partial copy.
+   */
   copyFile(source: PickedFile, fileName: string): Promise<number>;
-  /** Resolves with the duration in seconds. Rejects when the file is missing or undecodable. */
+  renameFile(fileName: string, newFileName: string): Promise<void>;
+  /**
+   * Resolves with the duration in seconds. Rejects when the file is missing or undecodable. The
+   * extension selects the decoder: one reads m4a, and another reads mp3, wav and ogg.
+   */
   probeDuration(fileName: string): Promise<number>;
   getFileUri(fileName: string): string;
+  listFileNames(): Promise<string[]>;
   /** A missing file is not an error. */
   deleteFile(fileName: string): Promise<void>;
   deleteAllFiles(): Promise<void>;
