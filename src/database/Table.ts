@@ -2,6 +2,7 @@ import { Q, type ColumnSchema, type Database } from '@nozbe/watermelondb';
 import type { z } from 'zod';
 
 import { schema } from './schema';
+import { waitUntilOpen } from './waitUntilOpen';
 
 /** Values by column name. */
 export type Row = Record<string, Q.Value>;
@@ -87,8 +88,9 @@ export function defineTable<Value extends Fields>({
     });
   }
 
-  function fetchRows(database: Database, ...clauses: Q.Clause[]): Promise<Row[]> {
-    return database.get(name).query(clauses).unsafeFetchRaw();
+  async function fetchRows(database: Database, ...clauses: Q.Clause[]): Promise<Row[]> {
+    await waitUntilOpen(database);
+    return database.get(name).query(clauses).unsafeFetchRaw() as Promise<Row[]>;
   }
 
   async function fetchValues(database: Database, ...clauses: Q.Clause[]): Promise<Value[]> {

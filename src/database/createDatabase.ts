@@ -1,6 +1,8 @@
 import { Database, type DatabaseAdapter } from '@nozbe/watermelondb';
+import type { WriterInterface } from '@nozbe/watermelondb/Database/WorkQueue';
 
 import { MODEL_CLASSES } from './models';
+import { waitUntilOpen } from './waitUntilOpen';
 
 /**
  * WatermelonDB starts a queued writer from `setTimeout`, which does not fire on a locked Android
@@ -9,8 +11,8 @@ import { MODEL_CLASSES } from './models';
 class TimerFreeDatabase extends Database {
   private lastWrite: Promise<unknown> = Promise.resolve();
 
-  override write<Result>(work: () => Promise<Result>): Promise<Result> {
-    const startWrite = (): Promise<Result> => super.write(work);
+  override write<Result>(work: (writer: WriterInterface) => Promise<Result>): Promise<Result> {
+    const startWrite = (): Promise<Result> => waitUntilOpen(this).then(() => super.write(work));
     const currentWrite = this.lastWrite.then(startWrite, startWrite);
     this.lastWrite = currentWrite;
     return currentWrite;

@@ -94,7 +94,7 @@ export function closeOpenSessionRecords(database: Database): Promise<void> {
 /** Returns the newest record first. */
 export function listSessionRecords(
   database: Database,
-  startedSince: Date = new Date(0),
+  startedSince = new Date(0),
 ): Promise<SessionRecord[]> {
   const isInRange = Q.where('started_at', Q.gte(startedSince.getTime()));
   return sessionTable.fetchValues(database, isInRange, NEWEST_FIRST);

@@ -3,9 +3,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import type { Database } from '@nozbe/watermelondb';
 import logger from '@nozbe/watermelondb/utils/common/logger';
 import Sqlite from 'better-sqlite3';
 
+import { schema } from '../../src/database/schema';
 import {
   COMPACTION_STATEMENTS,
   openSqliteDatabase,
@@ -46,4 +48,25 @@ export function createTestDatabase(filePath = createDatabasePath()) {
   }
 
   return { database, compactDatabase, filePath };
+}
+
+export function executeSql(filePath: string, sql: string) {
+  accessSqliteFile(filePath, (connection) => connection.exec(sql));
+}
+
+/** Returns every stored row, valid or not, table by table. */
+export function readAllRows(filePath: string) {
+  return accessSqliteFile(filePath, (connection) =>
+    Object.keys(schema.tables).flatMap((name) => connection.prepare(`SELECT * FROM ${name}`).all()),
+  );
+}
+
+export function failNextWrite(database: Database) {
+  jest.spyOn(database.adapter, 'batch').mockRejectedValueOnce(new Error('disk is full'));
+}
+
+export function failNextRead(database: Database) {
+  jest
+    .spyOn(database.adapter.underlyingAdapter, 'unsafeQueryRaw')
+    .mockImplementationOnce((_, callback) => callback({ error: new Error('disk I/O error') }));
 }

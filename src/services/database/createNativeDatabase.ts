@@ -7,8 +7,10 @@ import { COMPACTION_STATEMENTS, openSqliteDatabase } from './openSqliteDatabase'
 /** Names the file on users' phones. Changing it abandons their data. */
 const DATABASE_NAME = 'meditation';
 
-export function createNativeDatabase(): Pick<Services, 'database' | 'compactDatabase'> {
-  const database = openSqliteDatabase(DATABASE_NAME);
+export function createNativeDatabase(
+  dbName = DATABASE_NAME,
+): Pick<Services, 'database' | 'compactDatabase'> {
+  const database = openSqliteDatabase(dbName);
 
   async function compactDatabase(): Promise<void> {
     for (const statement of COMPACTION_STATEMENTS) {
