@@ -19,6 +19,7 @@ export const PURCHASE_SCENARIOS = [
   'sheetOpen',
   'cancelled',
   'declined',
+  'unconfirmed',
   'acknowledgementError',
   'error',
   'timeout',
@@ -87,7 +88,9 @@ export function createFakePurchaseGateway(
       if (accountPurchase === PAID_PURCHASE) {
         return { outcome: 'alreadyOwned', purchase: PAID_PURCHASE };
       }
-      if (scenario === 'cancelled' || scenario === 'declined') return { outcome: scenario };
+      if (scenario === 'cancelled' || scenario === 'declined' || scenario === 'unconfirmed') {
+        return { outcome: scenario };
+      }
       if (scenario === 'deferred') return { outcome: 'pending' };
       if (scenario === 'pending') {
         accountPurchase = { ...PAID_PURCHASE, purchaseState: 'pending' };

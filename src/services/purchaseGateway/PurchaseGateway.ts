@@ -12,7 +12,9 @@ export interface Purchase {
 
 export type BuyResult =
   | { outcome: 'purchased' | 'alreadyOwned'; purchase: Purchase }
-  | { outcome: 'pending' | 'cancelled' | 'declined' };
+  | { outcome: 'pending' | 'cancelled' | 'declined' }
+  /** The store failed after the payment sheet was requested, so the user may have been charged. */
+  | { outcome: 'unconfirmed' };
 
 /**
  * The app's only contact with the platform store. Each asynchronous method connects on demand, and
@@ -21,17 +23,17 @@ export type BuyResult =
 export interface PurchaseGateway {
   /** Resolves with the price of Plus, formatted by the store. */
   getPrice(): Promise<string>;
-  /** Shows the payment sheet. A rejection does not prove that the user was not charged. */
+  /** Shows the payment sheet. Rejects only before that, when the user cannot have been charged. */
   buy(): Promise<BuyResult>;
   /** Synchronises with the store, which may show a sign-in sheet, then acts as `queryPurchase`. */
   restore(): Promise<Purchase | null>;
   /** Shows nothing. An iOS purchase that awaits approval is not visible, so it gives null. */
   queryPurchase(): Promise<Purchase | null>;
   /**
-   * Confirms delivery, without which Google Play refunds the purchase after three days. Call it
+   * Confirms delivery of Plus, without which Google Play refunds it after three days. Call it
    * after the entitlement is stored. Repeating it has no effect.
    */
-  acknowledge(purchase: Purchase): Promise<void>;
+  acknowledge(): Promise<void>;
   /**
    * Reports a paid purchase that arrives while no `buy()` awaits it, such as an approved pending
    * one. Subscribing does not contact the store.
