@@ -4,8 +4,8 @@ import { colors } from '../../src/ui/tokens';
 
 // Each layer is SVG markup in the coordinates of the note visual, whose radius is 100.
 
-/** A's palette colours the app before a note exists; the light passes through B to D. */
-const { A: violet, B: rose, D: amber } = NOTE_PALETTES;
+/** A's palette colours the app before a note exists; the light passes through A♯ and B to D. */
+const { A: violet, 'A#': purple, B: rose, D: amber } = NOTE_PALETTES;
 
 /** The app's 22 hairline rings blur together at launcher size, so icons have fewer, wider ones. */
 const ICON_RING_COUNT = 7;
@@ -49,15 +49,15 @@ function drawRings(): string {
 
 function drawSphere(): string {
   return `
-    <radialGradient id="sphere" cx="0.5" cy="0.16" r="0.85">
-      <stop offset="0.28" stop-color="${violet.shadow}"/>
-      <stop offset="0.72" stop-color="${rose.base}"/>
-      <stop offset="0.86" stop-color="${amber.base}"/>
+    <radialGradient id="sphere" cx="0.5" cy="0" r="1">
+      <stop offset="0.14" stop-color="${purple.shadow}"/>
+      <stop offset="0.7" stop-color="${rose.base}"/>
+      <stop offset="0.88" stop-color="${amber.base}"/>
       <stop offset="1" stop-color="${amber.highlight}"/>
     </radialGradient>
     <radialGradient id="rim">
-      <stop offset="0.66" stop-color="${violet.base}" stop-opacity="0"/>
-      <stop offset="0.92" stop-color="${rose.base}" stop-opacity="0.3"/>
+      <stop offset="0.78" stop-color="${rose.base}" stop-opacity="0"/>
+      <stop offset="0.94" stop-color="${rose.base}" stop-opacity="0.25"/>
       <stop offset="1" stop-color="${rose.highlight}" stop-opacity="0.85"/>
     </radialGradient>
     <circle r="${SPHERE_RADIUS}" fill="url(#sphere)"/>
