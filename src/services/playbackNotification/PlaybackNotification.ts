@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../Unsubscribe';
 
-/** `terminate` means that the user swiped the app away. */
+/** `terminate` means that the user swiped the app, or the notification, away on Android. */
 export type NotificationAction = 'pause' | 'resume' | 'stop' | 'terminate';
 
 /** Texts in the app's language. */
