@@ -161,4 +161,13 @@ describe('listing', () => {
       nextOffset: 2,
     });
   });
+
+  test('skips a page that has only invalid rows', async () => {
+    const { database, filePath } = await createFiveRecords();
+    executeSql(filePath, "UPDATE session_records SET mode = 'unknown' WHERE display_name > '3'");
+
+    expect(await loadSessionRecordPage(database, 0, 2)).toMatchObject({
+      records: [{ displayName: '3' }, { displayName: '2' }],
+    });
+  });
 });

@@ -21,6 +21,7 @@ export interface SessionRecordPage {
   nextOffset: number | null;
 }
 
+const DEFAULT_PAGE_SIZE = 40;
 const OPEN_STATES = SESSION_STATES.filter((state) => !isTerminalState(state));
 const NEWEST_FIRST = Q.sortBy('started_at', Q.desc);
 
@@ -100,11 +101,11 @@ export function listSessionRecords(
   return sessionTable.fetchValues(database, isInRange, NEWEST_FIRST);
 }
 
-/** Returns the newest record first. */
+/** Returns the newest record first. Only the last page can be empty. */
 export async function loadSessionRecordPage(
   database: Database,
-  offset: number,
-  pageSize: number,
+  offset = 0,
+  pageSize = DEFAULT_PAGE_SIZE,
 ): Promise<SessionRecordPage> {
   const rows = await sessionTable.fetchRows(
     database,
@@ -112,10 +113,11 @@ export async function loadSessionRecordPage(
     Q.skip(offset),
     Q.take(pageSize),
   );
-  return {
-    records: sessionTable.decodeRows(rows),
-    nextOffset: rows.length < pageSize ? null : offset + pageSize,
-  };
+  const records = sessionTable.decodeRows(rows);
+  if (rows.length < pageSize) return { records, nextOffset: null };
+  const nextOffset = offset + pageSize;
+  if (records.length === 0) return loadSessionRecordPage(database, nextOffset, pageSize);
+  return { records, nextOffset };
 }
 
 /** Leaves `freeCustomUsed` unchanged. */

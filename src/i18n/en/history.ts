@@ -1,0 +1,29 @@
+export const history = {
+  title: 'History',
+  lastSevenDays: 'Last 7 days',
+  chartFailed: 'Couldn’t load your minutes.',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dayPattern: 'EEEE, MMMM d',
+  dayWithYearPattern: 'MMMM d, y',
+  weekdays: { 0: 'S', 1: 'M', 2: 'T', 3: 'W', 4: 'T', 5: 'F', 6: 'S' },
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  loading: 'Loading your sessions',
+  empty: {
+    title: 'No sessions yet',
+    message: 'Start a session and it will appear here, with your minutes for the week.',
+  },
+  loadFailed: {
+    title: 'Couldn’t load your history',
+    message: 'Nothing has been deleted. Try again, or restart the app.',
+  },
+  olderFailed: 'Couldn’t load older sessions.',
+  clear: {
+    label: 'Clear history',
+    title: 'Clear your history?',
+    message: 'All past sessions are erased from this phone. Your note and presets stay.',
+    confirm: 'Clear',
+    failed: 'Couldn’t clear your history. Free up some space and try again.',
+  },
+};

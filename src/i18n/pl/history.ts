@@ -1,0 +1,32 @@
+import type { history as source } from '../en/history';
+import type { Translation } from '../Translation';
+
+export const history: Translation<typeof source> = {
+  title: 'Historia',
+  lastSevenDays: 'Ostatnie 7 dni',
+  chartFailed: 'Nie udało się wczytać wykresu.',
+  today: 'Dzisiaj',
+  yesterday: 'Wczoraj',
+  dayPattern: 'EEEE, d MMMM',
+  dayWithYearPattern: 'd MMMM y',
+  weekdays: { 0: 'Nd', 1: 'Pn', 2: 'Wt', 3: 'Śr', 4: 'Cz', 5: 'Pt', 6: 'So' },
+  hours: '{{hours}} godz.',
+  hoursAndMinutes: '{{hours}} godz. {{minutes}} min',
+  loading: 'Wczytywanie sesji',
+  empty: {
+    title: 'Nie masz jeszcze sesji',
+    message: 'Rozpocznij sesję, a\u00a0zobaczysz ją tutaj razem z\u00a0podsumowaniem tygodnia.',
+  },
+  loadFailed: {
+    title: 'Nie udało się wczytać historii',
+    message: 'Nic nie zostało usunięte. Spróbuj jeszcze raz lub uruchom aplikację ponownie.',
+  },
+  olderFailed: 'Nie udało się wczytać starszych sesji.',
+  clear: {
+    label: 'Wyczyść historię',
+    title: 'Wyczyścić historię?',
+    message: 'Wszystkie zapisane sesje znikną z\u00a0telefonu. Twój ton i\u00a0zestawy zostaną.',
+    confirm: 'Wyczyść',
+    failed: 'Nie udało się wyczyścić historii. Zwolnij trochę miejsca i spróbuj ponownie.',
+  },
+};
