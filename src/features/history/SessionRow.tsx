@@ -8,7 +8,7 @@ import { useIsLargeText } from '../../ui/FontScaleContext';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { SessionBadge } from './SessionBadge';
-import type { HistoryFormatters } from './useHistoryFormatters';
+import type { HistoryFormatters } from './createHistoryFormatters';
 
 interface SessionRowProps {
   record: SessionRecord;

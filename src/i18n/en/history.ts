@@ -6,7 +6,7 @@ export const history = {
   yesterday: 'Yesterday',
   dayPattern: 'EEEE, MMMM d',
   dayWithYearPattern: 'MMMM d, y',
-  weekdays: { 0: 'S', 1: 'M', 2: 'T', 3: 'W', 4: 'T', 5: 'F', 6: 'S' },
+  weekdays: { sun: 'S', mon: 'M', tue: 'T', wed: 'W', thu: 'T', fri: 'F', sat: 'S' },
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   loading: 'Loading your sessions',

@@ -9,7 +9,7 @@ export const history: Translation<typeof source> = {
   yesterday: 'Wczoraj',
   dayPattern: 'EEEE, d MMMM',
   dayWithYearPattern: 'd MMMM y',
-  weekdays: { 0: 'Nd', 1: 'Pn', 2: 'Wt', 3: 'Śr', 4: 'Cz', 5: 'Pt', 6: 'So' },
+  weekdays: { sun: 'Nd', mon: 'Pn', tue: 'Wt', wed: 'Śr', thu: 'Cz', fri: 'Pt', sat: 'So' },
   hours: '{{hours}} godz.',
   hoursAndMinutes: '{{hours}} godz. {{minutes}} min',
   loading: 'Wczytywanie sesji',
