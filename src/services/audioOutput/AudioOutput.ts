@@ -15,9 +15,9 @@ export interface AudioStream {
   close(): Promise<void>;
   /** Ticks can be late or missing, so read the clock in `listener` and never count calls. */
   addTickListener(listener: () => void): Unsubscribe;
-  /** Calls `callback` once when the clock reaches `timeSec`. Call only while running. */
+  /** Calls `callback` once, after the clock reaches `timeSec`. Call only while running. */
   scheduleCallback(timeSec: number, callback: () => void): Unsubscribe;
-  /** Reports that a call or another app took the audio. The stream is not suspended for it. */
+  /** Reports that a call, another app or the microphone took the audio. Nothing is suspended. */
   addInterruptionListener(listener: () => void): Unsubscribe;
   /** Reports that wired or Bluetooth headphones disconnected. The stream is not suspended for it. */
   addDisconnectListener(listener: () => void): Unsubscribe;

@@ -4,7 +4,7 @@ import type { SynthesisNode } from '../../synthesis/SynthesisContext';
 import type { AudioStream } from '../audioOutput/AudioOutput';
 
 export interface BackingTrackPlayback {
-  /** Stops the track and closes its file. Call it before closing the stream. */
+  /** Silences the track at once. Call it before closing the stream, which closes the file. */
   release(): void;
 }
 
@@ -13,7 +13,8 @@ export interface BackingTrackPlayer {
   Host: ComponentType;
   /**
    * Streams the file at `uri` in a loop into `destination`. The track advances only while `stream`
-   * runs, so it follows pause and resume. Rejects when the file cannot be played.
+   * runs, so it follows pause and resume. Settles only after `Host` has rendered, and rejects when
+   * the file cannot be played.
    */
   playTrack(
     stream: AudioStream,

@@ -92,7 +92,7 @@ test('rejects a missing file, although the library reports it as loaded', async 
   await expect(playbackPromise).rejects.toThrow('missing or undecodable');
 });
 
-test('starts no decoder when the stream closed before the first render', async () => {
+test('rejects when the stream closed before the first render', async () => {
   const { Host, stream, playTrack } = await createFixture();
   const playbackPromise = playTrack();
   await stream.close();

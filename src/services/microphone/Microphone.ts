@@ -21,6 +21,6 @@ export interface Microphone {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<MicrophonePermission>;
   openSystemSettings(): Promise<void>;
-  /** Rejects when the microphone is unavailable. Audio is never written to disk. */
+  /** Interrupts every audio stream. Rejects when unavailable. Audio is never written to disk. */
   startCapture(listeners: CaptureListeners): Promise<MicrophoneCapture>;
 }

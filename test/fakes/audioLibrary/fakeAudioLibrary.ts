@@ -2,10 +2,9 @@
  * The native side of react-native-audio-api, with patches/ applied. The library's own JavaScript
  * runs on top of it, so import this module before anything that imports the library.
  */
-import { setImmediate } from 'node:timers/promises';
-
 import { NativeModules } from 'react-native';
 
+import { flushPromises } from '../../support/flushPromises';
 import { FakeContext } from './FakeContext';
 import { FakeEventRegistry } from './FakeEventRegistry';
 import { FakeNotification, type NotificationOptions } from './FakeNotification';
@@ -33,12 +32,21 @@ export class FakeAudioLibrary {
   focusType: string | null = null;
   recordingPermission = 'Undetermined';
   hasInputDevice = true;
+  private pendingCallCount = 0;
 
   async runOnNativeThread(callName: string) {
     const turnCount = this.slowCalls.has(callName) ? 10 : 1;
-    for (let turnIndex = 0; turnIndex < turnCount; turnIndex += 1) await setImmediate();
+    this.pendingCallCount += 1;
+    for (let turnIndex = 0; turnIndex < turnCount; turnIndex += 1) await flushPromises();
+    this.pendingCallCount -= 1;
     if (this.failingCalls.has(callName)) throw new Error(`${callName} failed`);
     this.completedCalls.push(callName);
+  }
+
+  /** Resolves once no call is pending and none follows. */
+  async waitUntilIdle() {
+    do await flushPromises();
+    while (this.pendingCallCount > 0);
   }
 
   getLastContext() {
