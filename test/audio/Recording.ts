@@ -28,3 +28,7 @@ export interface Recording {
   readonly currentTime: number;
   readonly calls: readonly RecordedCall[];
 }
+
+export function isParamCall(call: RecordedCall): call is RecordedCall & ParamCall {
+  return ['setValue', 'linearRamp', 'setTarget', 'setCurve', 'cancel'].includes(call.type);
+}
