@@ -1,0 +1,1 @@
+export { BackingTracksScreen as default } from '../features/backing-track/BackingTracksScreen';

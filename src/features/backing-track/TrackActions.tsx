@@ -1,0 +1,53 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../ui/controls/Button';
+import { ButtonRow } from '../../ui/controls/ButtonRow';
+import { useGoBack } from '../../ui/useGoBack';
+import { Notice } from '../purchase/Notice';
+import { MAX_TRACK_MEGABYTES } from './megabytes';
+import { addTrackAtom, importStateAtom, isImportingAtom } from './trackAtoms';
+
+export function TrackActions({ hasTracks }: { hasTracks: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const importState = useAtomValue(importStateAtom);
+  const isImporting = useAtomValue(isImportingAtom);
+  const addTrack = useSetAtom(addTrackAtom);
+
+  const addButton = (
+    <Button
+      variant={hasTracks ? 'secondary' : 'primary'}
+      icon={Plus}
+      label={t('backingTrack.add')}
+      isBusy={isImporting}
+      onPress={() => void addTrack()}
+    />
+  );
+
+  return (
+    <>
+      {importState.status === 'failed' && (
+        <Notice
+          isError
+          icon={CircleAlert}
+          title={t(`backingTrack.failures.${importState.failure}.title`)}
+          detail={t(`backingTrack.failures.${importState.failure}.detail`, {
+            limit: MAX_TRACK_MEGABYTES,
+          })}
+        />
+      )}
+      {hasTracks ? (
+        <ButtonRow>
+          {addButton}
+          <Button label={t('common.done')} onPress={goBack} />
+        </ButtonRow>
+      ) : (
+        addButton
+      )}
+    </>
+  );
+}
