@@ -33,14 +33,18 @@ export interface SessionRequest {
   texts: SessionTexts;
 }
 
-/** `busy` answers a second Begin while a session is starting or active. */
+/**
+ * `busy` answers a second Begin while a session is starting or active. `saveFailed` means that the
+ * free-session counter could not be read; a failed record write is only a `SessionEvent`.
+ */
 export type BeginResult = 'started' | 'busy' | 'limitReached' | 'audioUnavailable' | 'saveFailed';
 
 export type SessionEvent =
-  'backingTrackFailed' | 'saveFailed' | 'resumeFailed' | 'freeSessionCounted' | 'recordSaved';
+  'backingTrackFailed' | 'saveFailed' | 'resumeFailed' | 'freeSessionCounted';
 
 /** The session lifecycle. It runs on the audio clock, without React or JavaScript timers. */
 export interface SessionController {
+  /** Never rejects. Commands given while it is pending apply as soon as the session exists. */
   beginSession: (request: SessionRequest) => Promise<BeginResult>;
   pauseSession: () => void;
   resumeSession: () => void;
@@ -50,7 +54,7 @@ export interface SessionController {
   setOutput: (output: Output) => void;
   setMasterVolume: (volume: number) => void;
   setBackingVolume: (volume: number) => void;
-  /** Reads the audio clock. */
+  /** Reads the audio clock while playing; otherwise returns the position at which play ended. */
   getElapsedSec: () => number;
   getSnapshot: () => SessionSnapshot | null;
   addSnapshotListener: (listener: () => void) => Unsubscribe;

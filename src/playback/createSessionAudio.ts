@@ -1,0 +1,76 @@
+import { clampNumber } from '../domain/math';
+import type { AudioStream } from '../services/audioOutput/AudioOutput';
+import type { BackingTrackPlayer } from '../services/backingTrackPlayer/BackingTrackPlayer';
+import { createSessionGraph } from '../synthesis/createSessionGraph';
+import { startBackingTrack } from './backingTrackPlayback';
+import {
+  createAudioTransport,
+  type AudioTransport,
+  type TransportListeners,
+} from './createAudioTransport';
+import { createGraphControls, type ControlValues } from './createGraphControls';
+import { createSeed } from './createSeed';
+import type { SessionRequest } from './SessionController';
+
+export interface SessionAudioOptions extends TransportListeners {
+  stream: AudioStream;
+  request: SessionRequest;
+  backingTrackPlayer: BackingTrackPlayer;
+  backingTrackUri: string | null;
+  getControlValues: () => ControlValues;
+  onBackingTrackFailure: () => void;
+}
+
+export interface SessionAudio extends AudioTransport {
+  /** Reads the audio clock. The result equals the planned length exactly from the end onwards. */
+  getElapsedSec: () => number;
+}
+
+/** Starts the graph and the backing track of one session on a running `stream`. */
+export function createSessionAudio(options: SessionAudioOptions): SessionAudio {
+  const { stream, request, backingTrackUri, getControlValues } = options;
+  const { sound, plannedMinutes, startBell, endBell } = request.config;
+  const durationSec = plannedMinutes * 60;
+  const graph = createSessionGraph(stream.context, {
+    ...getControlValues(),
+    sound,
+    durationSec,
+    startBell,
+    endBell,
+    seed: createSeed(),
+  });
+  const endTime = graph.startTime + durationSec;
+  const applyControlValues = createGraphControls(graph, getControlValues());
+
+  const transport = createAudioTransport(stream, graph, endTime, {
+    onProgress: () => {
+      applyControlValues(getControlValues());
+      options.onProgress();
+    },
+    onResumeRefused: options.onResumeRefused,
+    onClose: () => {
+      options.onClose();
+      releaseBackingTrack?.();
+    },
+  });
+
+  const releaseBackingTrack =
+    backingTrackUri === null
+      ? null
+      : startBackingTrack({
+          player: options.backingTrackPlayer,
+          stream,
+          uri: backingTrackUri,
+          destination: graph.backingTrackInput,
+          onFailure: options.onBackingTrackFailure,
+        });
+
+  function getElapsedSec(): number {
+    const { currentTime } = stream.context;
+    // Subtracting startTime from endTime can round to just below durationSec.
+    if (currentTime >= endTime) return durationSec;
+    return clampNumber(currentTime - graph.startTime, 0, durationSec);
+  }
+
+  return { ...transport, getElapsedSec };
+}

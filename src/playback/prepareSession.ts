@@ -1,0 +1,53 @@
+import type { Database } from '@nozbe/watermelondb';
+
+import { loadEntitlement } from '../database/entitlementRepository';
+import { canStartCustomSession } from '../domain/entitlement';
+import type { SessionConfig } from '../domain/sessionConfig';
+import type { AudioStream } from '../services/audioOutput/AudioOutput';
+import type { Services } from '../services/Services';
+import { findPlayableUri } from './backingTrackPlayback';
+import type { BeginResult } from './SessionController';
+
+export interface SessionResources {
+  stream: AudioStream;
+  /** Null without a track, and when its file is missing or undecodable. */
+  backingTrackUri: string | null;
+  usesFreeSession: boolean;
+}
+
+type BeginFailure = Exclude<BeginResult, 'started' | 'busy'>;
+type CustomAccess = 'unlimited' | 'free' | 'limitReached' | 'saveFailed';
+
+async function loadCustomAccess(database: Database): Promise<CustomAccess> {
+  try {
+    const entitlement = await loadEntitlement(database);
+    if (!canStartCustomSession(entitlement)) return 'limitReached';
+    return entitlement.plusOwned ? 'unlimited' : 'free';
+  } catch (error) {
+    console.warn('Loading the entitlement failed.', error);
+    return 'saveFailed';
+  }
+}
+
+/**
+ * Does the asynchronous part of Begin. The stream opens last, so that no interruption or disconnect
+ * can pass before the session listens to it.
+ */
+export async function prepareSession(
+  services: Pick<Services, 'audioOutput' | 'database' | 'trackStorage'>,
+  { mode, backingTrack }: SessionConfig,
+): Promise<SessionResources | BeginFailure> {
+  const access = mode === 'custom' ? await loadCustomAccess(services.database) : 'unlimited';
+  if (access === 'limitReached' || access === 'saveFailed') return access;
+
+  const backingTrackUri =
+    backingTrack && (await findPlayableUri(services.trackStorage, backingTrack));
+
+  try {
+    const stream = await services.audioOutput.openStream();
+    return { stream, backingTrackUri, usesFreeSession: access === 'free' };
+  } catch (error) {
+    console.warn('AudioOutput.openStream() failed.', error);
+    return 'audioUnavailable';
+  }
+}
