@@ -18,7 +18,7 @@ const LOOP_FRAME_COUNTS = [43_201, 48_883, 55_217, 61_673, 68_473, 75_997];
 const INT32_MAX = 2 ** 31 - 1;
 
 /** Measured gains that bring each colour, made from uniform noise of peak 1, to unit power. */
-const COLOR_GAINS: Record<NoiseColor, number> = { white: 1.12, pink: 0.52, brown: 0.25 };
+const COLOR_GAINS: Record<NoiseColor, number> = { white: 1.12, pink: 0.543, brown: 0.29 };
 
 // Each generator inlines xorshift32, because a call per sample doubles its time on Hermes.
 const GENERATORS: Record<NoiseColor, NoiseGenerator> = {

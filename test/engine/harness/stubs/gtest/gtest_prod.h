@@ -1,0 +1,3 @@
+#pragma once
+// The engine includes this GoogleTest header when RN_AUDIO_API_TEST is set.
+#define FRIEND_TEST(suite, test)
