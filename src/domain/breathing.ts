@@ -31,11 +31,15 @@ export interface BreathingPhase {
   durationSec: number;
 }
 
+// The functions marked 'worklet' also run on the UI thread, where they drive the breathing visual.
+
 export function getCycleSec({ inhale, hold1, exhale, hold2 }: BreathPattern): number {
+  'worklet';
   return inhale + hold1 + exhale + hold2;
 }
 
 export function hasBreathingGuide({ inhale, exhale }: BreathPattern): boolean {
+  'worklet';
   return inhale > 0 && exhale > 0;
 }
 
@@ -44,6 +48,7 @@ export function getBreathingPhase(
   pattern: BreathPattern,
   elapsedSec: number,
 ): BreathingPhase | null {
+  'worklet';
   if (!hasBreathingGuide(pattern)) return null;
   const cycleSec = getCycleSec(pattern);
   let startSec = Math.floor(elapsedSec / cycleSec) * cycleSec;
@@ -74,6 +79,7 @@ export function getPhaseLevel({ name, durationSec }: BreathingPhase, offsetSec: 
 
 /** Returns how full the lungs are at `elapsedSec`, from 0 to 1; 0.5 without a guide. */
 export function getBreathLevel(pattern: BreathPattern, elapsedSec: number): number {
+  'worklet';
   const phase = getBreathingPhase(pattern, elapsedSec);
   return phase ? getPhaseLevel(phase, elapsedSec - phase.startSec) : 0.5;
 }

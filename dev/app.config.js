@@ -1,0 +1,12 @@
+const { name, slug, scheme, version, userInterfaceStyle, backgroundColor } =
+  require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  backgroundColor,
+  platforms: ['android', 'ios', 'web'],
+};

@@ -1,0 +1,1 @@
+export { HeadphoneTestScreen as default } from '../features/session/HeadphoneTestScreen';

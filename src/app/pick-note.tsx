@@ -1,0 +1,1 @@
+export { PickNoteScreen as default } from '../features/voice/PickNoteScreen';

@@ -1,0 +1,97 @@
+export const custom = {
+  title: 'Custom',
+  sessionName: 'Custom session',
+  freeSessionsLeft: 'Free sessions left: {{left}} of {{limit}}',
+  unlimited: 'Plus · unlimited sessions',
+  listen: 'Listen',
+  stopListening: 'Stop listening',
+  savePreset: 'Save preset',
+  start: 'Start',
+  mood: {
+    title: 'Mood',
+    names: { calm: 'Calm', uplifting: 'Uplifting', deep: 'Deep' },
+    details: {
+      calm: 'Open, restful harmonies.',
+      uplifting: 'Higher, lighter harmonies and more frequent strikes.',
+      deep: 'Low, dark harmonies and rare strikes.',
+    },
+  },
+  timbre: {
+    title: 'Timbre',
+    names: { pure: 'Pure', warm: 'Warm', bright: 'Bright' },
+    details: {
+      pure: 'The colour of the tone: smooth as glass.',
+      warm: 'The colour of the tone: round and soft.',
+      bright: 'The colour of the tone: rich in overtones.',
+    },
+  },
+  noise: {
+    title: 'Noise',
+    level: 'Noise level',
+    names: { off: 'Off', white: 'White', pink: 'Pink', brown: 'Brown' },
+    details: {
+      off: 'A steady wash can cover the sounds around you.',
+      white: 'An airy hiss, like a fine spray.',
+      pink: 'An even wash, like steady rain.',
+      brown: 'A low rumble, like distant surf.',
+    },
+  },
+  layers: {
+    title: 'Layers',
+    bowls: {
+      title: 'Singing bowls',
+      detail: 'Struck now and then, as a breath begins.',
+    },
+    gong: {
+      title: 'Gong',
+      detail: 'Deep and rare.',
+    },
+    voiceResonance: {
+      title: 'Voice resonance',
+      detail: 'A soft hum in the colour of your voice.',
+    },
+  },
+  tuning: {
+    title: 'Tuning',
+    just: {
+      title: 'Just tuning',
+      detail: 'Pure intervals that blend without wavering.',
+    },
+    beat: {
+      title: 'Binaural beat',
+      detail: 'A pulse between your ears. Needs headphones.',
+    },
+  },
+  breathing: {
+    title: 'Breathing',
+    cycle: 'One breath takes {{value, number}} s',
+    phases: {
+      inhale: 'Inhale',
+      hold1: 'Hold after inhale',
+      exhale: 'Exhale',
+      hold2: 'Hold after exhale',
+    },
+    off: 'With inhale or exhale at 0, the breathing guide and its vibration are off.',
+  },
+  presets: {
+    title: 'Saved presets',
+    empty: 'No presets yet',
+    emptyDetail: 'Shape a sound below, then save it to come back to.',
+    loadFailed: 'Couldn’t load your presets',
+    options: 'Options for {{name}}',
+    edit: 'Edit',
+    rename: 'Rename',
+    name: 'Name',
+    namePlaceholder: 'Evening calm',
+    saveTitle: 'Save preset',
+    renameTitle: 'Rename preset',
+    editing: 'Editing “{{name}}”',
+    stopEditing: 'Stop editing',
+    saveChanges: 'Save changes',
+    saved: 'Preset saved',
+    nameRequired: 'Enter a name.',
+    nameTooLong: 'Use at most {{limit}} characters.',
+    deleteTitle: 'Delete this preset?',
+    deleteMessage: '“{{name}}” will be removed. Past sessions stay in your history.',
+  },
+};

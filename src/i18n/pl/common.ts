@@ -1,0 +1,67 @@
+import type { common as source } from '../en/common';
+import type { Translation } from '../Translation';
+
+export const common: Translation<typeof source> = {
+  back: 'Wstecz',
+  close: 'Zamknij',
+  cancel: 'Anuluj',
+  save: 'Zapisz',
+  delete: 'Usuń',
+  done: 'Gotowe',
+  retry: 'Spróbuj ponownie',
+  increase: 'Zwiększ: {{label}}',
+  decrease: 'Zmniejsz: {{label}}',
+  number: '{{value, number(maximumFractionDigits: 1)}}',
+  frequency: '{{value, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} Hz',
+  shortFrequency: '{{value, number}} Hz',
+  percent: '{{value}}%',
+  shortMinutes: '{{value}} min',
+  shortSeconds: '{{value, number}} s',
+  minutes_one: '{{count}} minuta',
+  minutes_few: '{{count}} minuty',
+  minutes_many: '{{count}} minut',
+  minutes_other: '{{count, number}} minuty',
+  seconds_one: '{{count}} sekunda',
+  seconds_few: '{{count}} sekundy',
+  seconds_many: '{{count}} sekund',
+  seconds_other: '{{count, number}} sekundy',
+  noteNames: {
+    C: 'C',
+    'C#': 'Cis',
+    D: 'D',
+    'D#': 'Dis',
+    E: 'E',
+    F: 'F',
+    'F#': 'Fis',
+    G: 'G',
+    'G#': 'Gis',
+    A: 'A',
+    'A#': 'Ais',
+    B: 'H',
+  },
+  language: 'Język',
+  languageNames: { en: 'English', pl: 'Polski' },
+  tabs: {
+    index: 'Twoja wibracja',
+    sequences: 'Sekwencje',
+    custom: 'Własna',
+    settings: 'Ustawienia',
+  },
+  saveFailed: 'Nie udało się zapisać. Zwolnij trochę miejsca i spróbuj ponownie.',
+  audioUnavailable:
+    'Nie można teraz odtworzyć dźwięku. Jeśli trwa rozmowa, zakończ ją i spróbuj ponownie.',
+  loadFailed: {
+    title: 'Nie udało się otworzyć danych',
+    message:
+      'Nic nie zostało usunięte. Zwolnij trochę miejsca w telefonie, a potem spróbuj jeszcze raz lub uruchom aplikację ponownie.',
+  },
+  renderFailed: {
+    title: 'Coś poszło nie tak',
+    message: 'Twój ton, zestawy i historia są bezpieczne.',
+  },
+  notFound: {
+    title: 'Nic tu nie ma',
+    message: 'Ten link nie prowadzi do żadnego ekranu.',
+    action: 'Wróć na początek',
+  },
+};
