@@ -10,10 +10,9 @@ import { getNextStatus, PLAYING_STATUS, type SessionCommand } from './getNextSta
 import type { SessionEvent, SessionRequest, SessionSnapshot } from './SessionController';
 
 export interface SessionOptions {
-  services: Pick<Services, 'backingTrackPlayer' | 'database' | 'vibrator'>;
+  services: Pick<Services, 'backingTrackPlayer' | 'database' | 'trackStorage' | 'vibrator'>;
   request: SessionRequest;
   stream: AudioStream;
-  backingTrackUri: string | null;
   usesFreeSession: boolean;
   /** The snapshot with a terminal state is the last. */
   onSnapshot: (snapshot: SessionSnapshot) => void;
@@ -47,11 +46,11 @@ function isSameSnapshot(previous: SessionSnapshot, next: SessionSnapshot): boole
 }
 
 export function createSession(options: SessionOptions): Session {
-  const { services, request, stream, backingTrackUri, usesFreeSession, onEvent } = options;
+  const { services, request, stream, usesFreeSession, onEvent } = options;
   let { config } = request;
   let status = PLAYING_STATUS;
   let playedSec = 0;
-  let hasBackingTrack = backingTrackUri !== null;
+  let hasBackingTrack = config.backingTrack !== null;
   let snapshot: SessionSnapshot | null = null;
   let controlValues: ControlValues = {
     masterVolume: request.masterVolume,
@@ -63,10 +62,9 @@ export function createSession(options: SessionOptions): Session {
   const recordWriter = createRecordWriter({ database, request, usesFreeSession, onEvent });
   const playDuePulses = createBreathingPulses(services.vibrator);
   const audio = createSessionAudio({
+    services,
     stream,
     request,
-    backingTrackPlayer: services.backingTrackPlayer,
-    backingTrackUri,
     getControlValues: () => controlValues,
     onProgress: handleProgress,
     onResumeRefused: () => {

@@ -1,8 +1,6 @@
 import { clampNumber } from '../domain/math';
 import type { AudioStream } from '../services/audioOutput/AudioOutput';
-import type { BackingTrackPlayer } from '../services/backingTrackPlayer/BackingTrackPlayer';
 import { createSessionGraph } from '../synthesis/createSessionGraph';
-import { startBackingTrack } from './backingTrackPlayback';
 import {
   createAudioTransport,
   type AudioTransport,
@@ -11,12 +9,12 @@ import {
 import { createGraphControls, type ControlValues } from './createGraphControls';
 import { createSeed } from './createSeed';
 import type { SessionRequest } from './SessionController';
+import { startBackingTrack, type BackingTrackServices } from './startBackingTrack';
 
 export interface SessionAudioOptions extends TransportListeners {
+  services: BackingTrackServices;
   stream: AudioStream;
   request: SessionRequest;
-  backingTrackPlayer: BackingTrackPlayer;
-  backingTrackUri: string | null;
   getControlValues: () => ControlValues;
   onBackingTrackFailure: () => void;
 }
@@ -28,8 +26,8 @@ export interface SessionAudio extends AudioTransport {
 
 /** Starts the graph and the backing track of one session on a running `stream`. */
 export function createSessionAudio(options: SessionAudioOptions): SessionAudio {
-  const { stream, request, backingTrackUri, getControlValues } = options;
-  const { sound, plannedMinutes, startBell, endBell } = request.config;
+  const { services, stream, request, getControlValues } = options;
+  const { sound, plannedMinutes, startBell, endBell, backingTrack } = request.config;
   const durationSec = plannedMinutes * 60;
   const graph = createSessionGraph(stream.context, {
     ...getControlValues(),
@@ -55,15 +53,14 @@ export function createSessionAudio(options: SessionAudioOptions): SessionAudio {
   });
 
   const releaseBackingTrack =
-    backingTrackUri === null
-      ? null
-      : startBackingTrack({
-          player: options.backingTrackPlayer,
-          stream,
-          uri: backingTrackUri,
-          destination: graph.backingTrackInput,
-          onFailure: options.onBackingTrackFailure,
-        });
+    backingTrack &&
+    startBackingTrack({
+      services,
+      stream,
+      fileName: backingTrack.fileName,
+      destination: graph.backingTrackInput,
+      onFailure: options.onBackingTrackFailure,
+    });
 
   function getElapsedSec(): number {
     const { currentTime } = stream.context;

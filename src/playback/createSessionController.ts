@@ -79,7 +79,7 @@ export function createSessionController(services: SessionServices): SessionContr
   async function openSession(request: SessionRequest): Promise<BeginResult> {
     // The previous session's last write can use up the last free session.
     await currentSession?.flushRecord();
-    const resources = await prepareSession(services, request.config);
+    const resources = await prepareSession(services, request.config.mode);
     if (typeof resources === 'string') return resources;
 
     const previousSession = currentSession;
@@ -93,10 +93,6 @@ export function createSessionController(services: SessionServices): SessionContr
     previousSession?.dispatchCommand('stop');
     currentSession.startSession();
     for (const action of queuedActions?.splice(0) ?? []) action(currentSession);
-
-    if (request.config.backingTrack && resources.backingTrackUri === null) {
-      eventEmitter.emitValue('backingTrackFailed');
-    }
     return 'started';
   }
 

@@ -2,16 +2,13 @@ import type { Database } from '@nozbe/watermelondb';
 
 import { loadEntitlement } from '../database/entitlementRepository';
 import { canStartCustomSession } from '../domain/entitlement';
-import type { SessionConfig } from '../domain/sessionConfig';
+import type { SessionMode } from '../domain/sessionConfig';
 import type { AudioStream } from '../services/audioOutput/AudioOutput';
 import type { Services } from '../services/Services';
-import { findPlayableUri } from './backingTrackPlayback';
 import type { BeginResult } from './SessionController';
 
 export interface SessionResources {
   stream: AudioStream;
-  /** Null without a track, and when its file is missing or undecodable. */
-  backingTrackUri: string | null;
   usesFreeSession: boolean;
 }
 
@@ -34,18 +31,15 @@ async function loadCustomAccess(database: Database): Promise<CustomAccess> {
  * can pass before the session listens to it.
  */
 export async function prepareSession(
-  services: Pick<Services, 'audioOutput' | 'database' | 'trackStorage'>,
-  { mode, backingTrack }: SessionConfig,
+  services: Pick<Services, 'audioOutput' | 'database'>,
+  mode: SessionMode,
 ): Promise<SessionResources | BeginFailure> {
   const access = mode === 'custom' ? await loadCustomAccess(services.database) : 'unlimited';
   if (access === 'limitReached' || access === 'saveFailed') return access;
 
-  const backingTrackUri =
-    backingTrack && (await findPlayableUri(services.trackStorage, backingTrack));
-
   try {
     const stream = await services.audioOutput.openStream();
-    return { stream, backingTrackUri, usesFreeSession: access === 'free' };
+    return { stream, usesFreeSession: access === 'free' };
   } catch (error) {
     console.warn('AudioOutput.openStream() failed.', error);
     return 'audioUnavailable';

@@ -26,7 +26,8 @@ export interface FakeAudioOutput extends AudioOutput {
   getListenerCount(): number;
 }
 
-export function createFakeAudioOutput(): FakeAudioOutput {
+/** A lower `sampleRate` makes a long recording quicker to render. */
+export function createFakeAudioOutput(sampleRate = 48_000): FakeAudioOutput {
   const streams: FakeAudioStream[] = [];
   const refusedOperations = new Set<StreamOperation>();
   let deferral = Promise.resolve();
@@ -46,7 +47,7 @@ export function createFakeAudioOutput(): FakeAudioOutput {
 
     async openStream() {
       await startOperation('open');
-      const stream = createFakeAudioStream(startOperation);
+      const stream = createFakeAudioStream(sampleRate, startOperation);
       streams.push(stream);
       return stream;
     },

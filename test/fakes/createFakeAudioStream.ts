@@ -20,14 +20,16 @@ export interface FakeAudioStream extends AudioStream {
 
 /** `startOperation` resolves when the system has carried out the operation, or rejects. */
 export function createFakeAudioStream(
+  sampleRate: number,
   startOperation: (operation: StreamOperation) => Promise<void>,
 ): FakeAudioStream {
-  const context = new RecordingContext();
+  const context = new RecordingContext(sampleRate);
   const tickEmitter = createEmitter();
   const interruptionEmitter = createEmitter();
   const disconnectEmitter = createEmitter();
   const scheduledCallbacks = new Set<{ timeSec: number; callback: () => void }>();
   let isClosed = false;
+  let hasListeners = true;
   let isInterrupted = false;
 
   function getState() {
@@ -52,6 +54,7 @@ export function createFakeAudioStream(
       context.resume();
     },
     async close() {
+      hasListeners = false;
       await startOperation('close');
       isClosed = true;
     },
@@ -66,7 +69,7 @@ export function createFakeAudioStream(
       return () => void scheduledCallbacks.delete(entry);
     },
     getListenerCount() {
-      if (isClosed) return 0;
+      if (!hasListeners) return 0;
       const emitters = [tickEmitter, interruptionEmitter, disconnectEmitter];
       return emitters.reduce(
         (sum, emitter) => sum + emitter.getListenerCount(),
@@ -80,21 +83,21 @@ export function createFakeAudioStream(
     },
     emitDueCallbacks() {
       for (const entry of scheduledCallbacks) {
-        if (!isRendering() || entry.timeSec > context.currentTime) continue;
+        if (!hasListeners || !isRendering() || entry.timeSec > context.currentTime) continue;
         scheduledCallbacks.delete(entry);
         entry.callback();
       }
     },
     emitTick() {
-      if (isRendering()) tickEmitter.emitValue();
+      if (hasListeners && isRendering()) tickEmitter.emitValue();
     },
     emitInterruption() {
-      if (isClosed) return;
+      if (!hasListeners) return;
       isInterrupted = !context.isSuspended;
       interruptionEmitter.emitValue();
     },
     emitDisconnect() {
-      if (!isClosed) disconnectEmitter.emitValue();
+      if (hasListeners) disconnectEmitter.emitValue();
     },
   };
 }

@@ -18,6 +18,9 @@ import { SAMPLE_TRACK } from '../fixtures/sampleRecords';
 import { createTestDatabase } from './createTestDatabase';
 import { flushPromises } from './flushPromises';
 
+/** High enough for the bell and the fake track, and quick to render. */
+const SAMPLE_RATE_HZ = 8000;
+
 export const PLANNED_SEC = 300;
 export const CUSTOM_PLAN = {
   ...createCustomPlan(DEFAULT_CUSTOM_SETTINGS, null, null),
@@ -54,7 +57,7 @@ export function createPlaybackHarness(databasePath?: string) {
   const { database, filePath } = createTestDatabase(databasePath);
   const services = {
     database,
-    audioOutput: createFakeAudioOutput(),
+    audioOutput: createFakeAudioOutput(SAMPLE_RATE_HZ),
     backingTrackPlayer: createFakeBackingTrackPlayer(),
     playbackNotification: createFakePlaybackNotification(),
     trackStorage: createFakeTrackStorage(),

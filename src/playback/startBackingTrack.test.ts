@@ -41,6 +41,15 @@ test.each<[string, (harness: PlaybackHarness) => unknown]>([
   expect(harness.events).toEqual(['backingTrackFailed']);
 });
 
+test('sounds before a slow probe has finished', async () => {
+  const { controller, trackStorage, playSession } = createPlaybackHarness();
+  jest.spyOn(trackStorage, 'probeDuration').mockReturnValue(new Promise(jest.fn()));
+
+  await playSession(2, { backingTrack: STORED_TRACK });
+
+  expect(controller.getSnapshot()).toMatchObject({ state: 'playing', playedSeconds: 2 });
+});
+
 test('releases the track before the stream closes', async () => {
   const { controller, audioOutput, backingTrackPlayer, playSession } = createPlaybackHarness();
   await playSession(5, { backingTrack: STORED_TRACK });
