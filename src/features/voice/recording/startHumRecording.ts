@@ -12,7 +12,8 @@ import { createHumListener, type RecordingProgress } from './createHumListener';
 /** Android can stop delivering input without reporting an error. */
 export const INPUT_TIMEOUT_MS = 4000;
 
-export type RecordingFailure = PitchFailure['failure'] | 'interrupted' | 'unavailable' | 'denied' | 'blocked';
+export type RecordingFailure =
+  PitchFailure['failure'] | 'interrupted' | 'unavailable' | 'denied' | 'blocked';
 
 export type Recording =
   | { status: 'inProgress'; progress: RecordingProgress }
