@@ -10,7 +10,7 @@ const LICENSE_FILE_NAME = /^(licen[cs]e|copying|notice)/i;
 const packageSchema = z.object({
   name: z.string(),
   version: z.string(),
-  license: z.string(),
+  license: z.union([z.string(), z.object({ type: z.string() }).transform(({ type }) => type)]),
   author: z
     .union([z.string(), z.object({ name: z.string() }).transform(({ name }) => name)])
     .optional(),

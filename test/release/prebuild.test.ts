@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { AndroidConfig, XML } from 'expo/config-plugins';
+import packageJson from '../../package.json';
 import { listAutolinkedLibraries } from '../../scripts/notices/listAutolinkedLibraries';
 import { colors } from '../../src/ui/tokens';
 import { mergeElementNames, readManifests } from './androidManifests';
@@ -86,6 +87,12 @@ describe('Android manifest', () => {
       ['data-extraction-rules', section],
       [{ exclude: domains.map((domain) => ({ $: { domain, path: '.' } })) }],
     );
+  });
+
+  test('`npm run dev` links to the only URL scheme that the app handles', async () => {
+    const schemes = AndroidConfig.Scheme.getSchemesFromManifest(await mainManifest);
+
+    expect(schemes).toEqual([/--scheme (\S+)/.exec(packageJson.scripts.dev)?.[1]]);
   });
 
   test('the system Back action reaches BackHandler', async () => {
