@@ -49,7 +49,7 @@ export function createNativeBackingTrackPlayer(): BackingTrackPlayer {
 
       // A locked phone may delay the unmount, so the track is silenced directly. Closing the
       // context then stops the decoder and closes the file.
-      function release(): void {
+      function releaseTrack(): void {
         if (isReleased) return;
         isReleased = true;
         silenceTrack?.();
@@ -57,7 +57,7 @@ export function createNativeBackingTrackPlayer(): BackingTrackPlayer {
       }
 
       function onError(error: Error): void {
-        release();
+        releaseTrack();
         reject(error);
       }
 
@@ -68,7 +68,7 @@ export function createNativeBackingTrackPlayer(): BackingTrackPlayer {
           return;
         }
         silenceTrack = startTrack(context, handle, destination);
-        resolve({ release });
+        resolve({ release: releaseTrack });
       }
 
       store.set(tracksAtom, (tracks) => [...tracks, { id, context, uri, onOpen, onError }]);
