@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Card } from '../../ui/layout/Card';
 import { Row } from '../../ui/rows/Row';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -14,10 +14,7 @@ interface NoticeProps {
 
 /** The result of an action, shown beside its button until the next attempt. */
 export function Notice({ icon, title, detail, isError = false }: NoticeProps): ReactElement {
-  // iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
-  }, [title, detail]);
+  useAnnouncement(`${title}. ${detail}`);
 
   return (
     <Card>
