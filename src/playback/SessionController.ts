@@ -54,6 +54,8 @@ export interface SessionController {
   setOutput: (output: Output) => void;
   setMasterVolume: (volume: number) => void;
   setBackingVolume: (volume: number) => void;
+  /** The current value. It is not in the snapshot, so that a slider drag publishes nothing. */
+  getBackingVolume: () => number;
   /** Reads the audio clock while playing; otherwise returns the position at which play ended. */
   getElapsedSec: () => number;
   getSnapshot: () => SessionSnapshot | null;

@@ -114,9 +114,9 @@ export function createAudioTransport(
 
   function handleClockEvent(): void {
     if (soundState !== 'audible') return;
+    listeners.onProgress();
     if (stream.context.currentTime >= graph.silenceTime) silenceAudio('closed', 'immediate');
     else graph.scheduleAhead();
-    listeners.onProgress();
   }
 
   stream.addTickListener(handleClockEvent);

@@ -27,6 +27,7 @@ export interface Session {
   startSession: () => void;
   dispatchCommand: (command: SessionCommand) => void;
   updateControls: (values: Partial<ControlValues>) => void;
+  getBackingVolume: () => number;
   getElapsedSec: () => number;
   flushRecord: () => Promise<void>;
 }
@@ -121,11 +122,11 @@ export function createSession(options: SessionOptions): Session {
   }
 
   function publishSnapshot(): void {
+    if (snapshot && isTerminalState(snapshot.state)) return;
     const playedSeconds = Math.floor(playedSec);
     const phase = getBreathingPhase(config.sound.breath, playedSec);
     const nextSnapshot = { config, ...status, playedSeconds, phase, hasBackingTrack };
-    if (snapshot && (isTerminalState(snapshot.state) || isSameSnapshot(snapshot, nextSnapshot)))
-      return;
+    if (snapshot && isSameSnapshot(snapshot, nextSnapshot)) return;
     snapshot = nextSnapshot;
 
     recordWriter.updateProgress({
@@ -142,6 +143,7 @@ export function createSession(options: SessionOptions): Session {
     startSession: handleProgress,
     dispatchCommand,
     updateControls,
+    getBackingVolume: () => controlValues.backingVolume,
     getElapsedSec: () => (status.state === 'playing' ? audio.getElapsedSec() : playedSec),
     flushRecord: recordWriter.flushProgress,
   };

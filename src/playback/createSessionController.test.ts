@@ -106,6 +106,15 @@ describe('snapshots', () => {
   });
 });
 
+test('getBackingVolume returns the last value that was set', async () => {
+  const { controller, playSession } = createPlaybackHarness();
+  await playSession(1);
+
+  controller.setBackingVolume(20);
+
+  expect(controller.getBackingVolume()).toBe(20);
+});
+
 describe('Pause', () => {
   test('excludes paused time from played time', async () => {
     const { controller, audioOutput, playSession } = createPlaybackHarness();

@@ -117,6 +117,7 @@ export function createSessionController(services: SessionServices): SessionContr
     setOutput: (output) => updateControls({ output }),
     setMasterVolume: (masterVolume) => updateControls({ masterVolume }),
     setBackingVolume: (backingVolume) => updateControls({ backingVolume }),
+    getBackingVolume: () => currentSession?.getBackingVolume() ?? 0,
     getElapsedSec: () => currentSession?.getElapsedSec() ?? 0,
     getSnapshot: () => snapshot,
     addSnapshotListener: snapshotEmitter.addListener,

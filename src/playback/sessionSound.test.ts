@@ -43,7 +43,7 @@ test('blocking JavaScript for 2 s at a time changes no sample', async () => {
   const config = { ...CUSTOM_PLAN, sound: { ...CUSTOM_PLAN.sound, bowls: 100, gong: 100 } };
   await steadyHarness.playSession(42, config);
   await blockedHarness.playSession(0, config);
-  for (const _ of createRange(20)) {
+  for (let blockIndex = 0; blockIndex < 20; blockIndex += 1) {
     blockedHarness.audioOutput.blockJavaScript(2);
     await blockedHarness.audioOutput.advanceClock(0.1);
   }
@@ -73,7 +73,7 @@ test('the end bell and the display agree after 90 minutes with pauses', async ()
   const { controller, audioOutput, playSession } = createPlaybackHarness();
   await playSession(0, { plannedMinutes: 90 });
   const { context } = audioOutput.getLastStream();
-  for (const _ of createRange(9)) {
+  for (let pauseIndex = 0; pauseIndex < 9; pauseIndex += 1) {
     audioOutput.blockJavaScript(599);
     controller.pauseSession();
     await audioOutput.advanceClock(30);

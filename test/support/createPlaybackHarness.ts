@@ -76,17 +76,17 @@ export function createPlaybackHarness(databasePath?: string) {
     filePath,
 
     /** Begins a session and plays it one tick past `durationSec`, since it starts with a latency. */
-    async playSession(durationSec: number, overrides?: Partial<SessionConfig>) {
+    playSession: async (durationSec: number, overrides?: Partial<SessionConfig>) => {
       expect(await controller.beginSession(buildSessionRequest(overrides))).toBe('started');
       await audioOutput.advanceClock(durationSec + 0.1);
     },
 
-    async loadRecords() {
+    loadRecords: async () => {
       await flushPromises();
       return listSessionRecords(database);
     },
 
-    async getResources() {
+    getResources: async () => {
       await flushPromises();
       const nodeCounts = audioOutput.streams.map(({ context }) => context.getLiveNodeCount());
       return {

@@ -73,7 +73,8 @@ export async function runSessionSteps(steps: Step[]) {
       case 'emitDisconnect':
         // A native event is a task of its own, so it never lands between two microtasks.
         await flushPromises();
-        return audioOutput[step.type]();
+        audioOutput[step.type]();
+        return;
       case 'microtasks':
         for (let index = 0; index < step.count; index += 1) await Promise.resolve();
         return;
