@@ -1,6 +1,6 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 
 import type { SessionRecordPage } from '../../database/sessionRepository';
 import { Button } from '../../ui/controls/Button';
@@ -8,6 +8,7 @@ import { RowCard } from '../../ui/layout/Card';
 import { screenStyles } from '../../ui/layout/Screen';
 import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
 import { groupByDay, type SessionDay } from './sessionDays';
 import { SessionRow } from './SessionRow';
 import { useHistoryFormatters } from './useHistoryFormatters';
@@ -50,7 +51,7 @@ export function SessionList({ firstPage }: { firstPage: SessionRecordPage }): Re
       windowSize={RENDER_WINDOW_SIZE}
       onEndReached={hasFailed ? undefined : loadNextPage}
       indicatorStyle="white"
-      contentContainerStyle={screenStyles.content}
+      contentContainerStyle={[screenStyles.content, styles.content]}
       ListHeaderComponent={WeekChartCard}
       ListFooterComponent={
         hasFailed ? (
@@ -65,3 +66,5 @@ export function SessionList({ firstPage }: { firstPage: SessionRecordPage }): Re
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });

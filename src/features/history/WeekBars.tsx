@@ -41,9 +41,9 @@ export function WeekBars({ dayTotals, isCompact }: WeekBarsProps): ReactElement 
         const isEmpty = playedSeconds === 0;
         const height = isEmpty
           ? EMPTY_BAR_HEIGHT
-          : Math.max(width / 2, (maxHeight * playedSeconds) / scaleSec);
+          : Math.max(width / 2, Math.round((maxHeight * playedSeconds) / scaleSec));
         const filledColor = isToday ? highlight : applyOpacity(base, PAST_DAY_OPACITY);
-        const backgroundColor = isEmpty ? colors.inactive : filledColor;
+        const backgroundColor = isEmpty ? colors.track : filledColor;
         return (
           <View
             key={date.getTime()}

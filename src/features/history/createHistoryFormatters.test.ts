@@ -20,9 +20,9 @@ test.each([
 test.each([
   ['en', 'Today', new Date(2026, 2, 8)],
   ['en', 'Yesterday', new Date(2026, 2, 7)],
-  ['en', 'Friday, March 6', new Date(2026, 2, 6)],
+  ['en', 'Friday, March\u00a06', new Date(2026, 2, 6)],
   ['en', 'December 31, 2025', new Date(2025, 11, 31)],
-  ['pl', 'piątek, 6 marca', new Date(2026, 2, 6)],
+  ['pl', 'piątek, 6\u00a0marca', new Date(2026, 2, 6)],
   ['pl', '31 grudnia 2025', new Date(2025, 11, 31)],
 ] as const)('formats a day in %s as "%s"', (language, expected, date) => {
   expect(createFormatters(language).formatDay(date, new Date(2026, 2, 8))).toBe(expected);

@@ -4,7 +4,7 @@ export const history = {
   chartFailed: 'Couldn’t load your minutes.',
   today: 'Today',
   yesterday: 'Yesterday',
-  dayPattern: 'EEEE, MMMM d',
+  dayPattern: 'EEEE, MMMM\u00a0d',
   dayWithYearPattern: 'MMMM d, y',
   weekdays: { sun: 'S', mon: 'M', tue: 'T', wed: 'W', thu: 'T', fri: 'F', sat: 'S' },
   hours: '{{hours}} h',
@@ -16,7 +16,7 @@ export const history = {
   },
   loadFailed: {
     title: 'Couldn’t load your history',
-    message: 'Nothing has been deleted. Try again, or restart the app.',
+    message: 'Nothing has been deleted.\nTry again, or restart the app.',
   },
   olderFailed: 'Couldn’t load older sessions.',
   clear: {

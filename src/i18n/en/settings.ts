@@ -9,7 +9,7 @@ export const settings = {
   headphoneTestPassed: 'Passed',
   plus: {
     title: 'Plus',
-    offer: 'Unlimited custom sessions and your own music.',
+    offer: 'Unlimited Custom and your own music.',
     owned: 'Unlocked',
   },
   yourData: 'Your data',

@@ -7,7 +7,7 @@ export const history: Translation<typeof source> = {
   chartFailed: 'Nie udało się wczytać wykresu.',
   today: 'Dzisiaj',
   yesterday: 'Wczoraj',
-  dayPattern: 'EEEE, d MMMM',
+  dayPattern: 'EEEE, d\u00a0MMMM',
   dayWithYearPattern: 'd MMMM y',
   weekdays: { sun: 'Nd', mon: 'Pn', tue: 'Wt', wed: 'Śr', thu: 'Cz', fri: 'Pt', sat: 'So' },
   hours: '{{hours}} godz.',

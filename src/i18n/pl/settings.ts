@@ -7,7 +7,7 @@ export const settings: Translation<typeof source> = {
   output: 'Dźwięk',
   outputDetails: {
     headphones: 'Pełne brzmienie z\u00a0dudnieniem binauralnym.',
-    speaker: 'Do słuchania na głos, bez dudnienia.',
+    speaker: 'Do słuchania w\u00a0pokoju, bez dudnienia.',
   },
   headphoneTestPassed: 'Zaliczony',
   plus: {
@@ -64,7 +64,7 @@ export const settings: Translation<typeof source> = {
     },
   },
   licenses: {
-    title: 'Licencje oprogramowania',
-    introduction: 'Aplikacja powstała dzięki tym otwartym projektom.',
+    title: 'Licencje',
+    introduction: 'Aplikacja powstała dzięki tym projektom.',
   },
 };
