@@ -18,15 +18,7 @@ export function TrackActions({ hasTracks }: { hasTracks: boolean }): ReactElemen
   const isImporting = useAtomValue(isImportingAtom);
   const addTrack = useSetAtom(addTrackAtom);
 
-  const addButton = (
-    <Button
-      variant={hasTracks ? 'secondary' : 'primary'}
-      icon={Plus}
-      label={t('backingTrack.add')}
-      isBusy={isImporting}
-      onPress={() => void addTrack()}
-    />
-  );
+  const addProps = { label: t('backingTrack.add'), onPress: () => void addTrack() };
 
   return (
     <>
@@ -42,11 +34,11 @@ export function TrackActions({ hasTracks }: { hasTracks: boolean }): ReactElemen
       )}
       {hasTracks ? (
         <ButtonRow>
-          {addButton}
+          <Button {...addProps} variant="secondary" isDisabled={isImporting} />
           <Button label={t('common.done')} onPress={goBack} />
         </ButtonRow>
       ) : (
-        addButton
+        <Button {...addProps} icon={Plus} isBusy={isImporting} />
       )}
     </>
   );

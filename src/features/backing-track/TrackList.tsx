@@ -2,6 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { BackingTrack } from '../../domain/backingTrack';
 import { formatClock } from '../../i18n/createFormatters';
@@ -9,6 +10,7 @@ import { sessionDraftAtom, updateSessionDraftAtom } from '../../state/sessionDra
 import { IconButton } from '../../ui/controls/IconButton';
 import { Card, RowCard } from '../../ui/layout/Card';
 import { Section } from '../../ui/layout/Section';
+import { spacing } from '../../ui/tokens';
 import { getDisplayedMegabytes } from './megabytes';
 import { PendingTrackOption, TrackOption } from './TrackOption';
 
@@ -26,7 +28,7 @@ export function TrackList({ tracks, pendingName, onDelete }: TrackListProps): Re
 
   return (
     <>
-      <Card>
+      <Card style={styles.noneCard}>
         <TrackOption
           title={t('backingTrack.none')}
           detail={t('backingTrack.noneDetail')}
@@ -64,3 +66,5 @@ export function TrackList({ tracks, pendingName, onDelete }: TrackListProps): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({ noneCard: { marginTop: spacing.sm } });

@@ -16,13 +16,18 @@ interface TrackTextsProps {
   detail: string;
 }
 
-function TrackTexts({ title, detail }: TrackTextsProps): ReactElement {
+/** Muted text would have too little contrast on the selected fill. */
+function TrackTexts({
+  title,
+  detail,
+  isSelected,
+}: TrackTextsProps & { isSelected?: boolean }): ReactElement {
   return (
     <View style={styles.texts}>
       <Text variant="bodyMedium" numberOfLines={2}>
         {title}
       </Text>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone={isSelected ? 'accent' : 'muted'}>
         {detail}
       </Text>
     </View>
@@ -59,7 +64,7 @@ export function TrackOption({
           size={MARKER_SIZE}
           tone={isSelected ? 'accent' : 'disabled'}
         />
-        <TrackTexts {...texts} />
+        <TrackTexts {...texts} isSelected={isSelected} />
       </Pressable>
       {action && <View style={styles.action}>{action}</View>}
     </View>

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../ui/layout/Card';
 import { Row } from '../../ui/rows/Row';
+import { colors } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface NoticeProps {
@@ -17,8 +19,12 @@ export function Notice({ icon, title, detail, isError = false }: NoticeProps): R
   useAnnouncement(`${title}. ${detail}`);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row icon={icon} title={title} detail={detail} isDestructive={isError} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: colors.raised, borderColor: colors.track },
+});

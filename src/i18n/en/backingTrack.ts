@@ -3,7 +3,7 @@ export const backingTrack = {
   none: 'None',
   noneDetail: 'Only the sound of the session',
   listTitle: 'Your tracks',
-  listCaption: 'The track loops under the session. Set its volume in the player.',
+  listCaption: 'A track loops under the session, with its own volume.',
   details: '{{duration}} · {{megabytes, number(maximumFractionDigits: 1)}} MB',
   add: 'Add a track',
   copying: 'Copying to the app…',
@@ -14,7 +14,7 @@ export const backingTrack = {
   },
   loadFailed: {
     title: 'Couldn’t load your tracks',
-    message: 'Nothing has been deleted. Try again in a moment.',
+    message: 'Nothing has been deleted.',
   },
   deletion: {
     label: 'Delete: {{name}}',

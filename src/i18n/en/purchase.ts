@@ -29,7 +29,7 @@ export const purchase = {
     },
     unavailable: {
       title: 'Store unavailable, try later',
-      detail: 'Check that you’re online and signed in to the store.',
+      detail: 'Check your connection and store account.',
     },
     unconfirmed: {
       title: 'The store didn’t confirm',

@@ -6,7 +6,7 @@ export const backingTrack: Translation<typeof source> = {
   none: 'Brak',
   noneDetail: 'Tylko dźwięki sesji',
   listTitle: 'Twoje utwory',
-  listCaption: 'Utwór gra w pętli przez całą sesję. Jego głośność ustawisz w odtwarzaczu.',
+  listCaption: 'Utwór gra w pętli i ma osobną głośność.',
   details: '{{duration}} · {{megabytes, number(maximumFractionDigits: 1)}} MB',
   add: 'Dodaj utwór',
   copying: 'Kopiowanie do aplikacji…',
@@ -17,7 +17,7 @@ export const backingTrack: Translation<typeof source> = {
   },
   loadFailed: {
     title: 'Nie udało się wczytać utworów',
-    message: 'Nic nie zostało usunięte. Spróbuj ponownie za chwilę.',
+    message: 'Nic nie zostało usunięte.',
   },
   deletion: {
     label: 'Usuń: {{name}}',

@@ -5,13 +5,13 @@ export const purchase: Translation<typeof source> = {
   plus: 'Plus',
   headings: {
     offer: { title: 'Twój na zawsze', subtitle: 'Płacisz raz. Bez abonamentu.' },
-    purchased: { title: 'Plus jest Twój', subtitle: 'Dziękujemy. Zostaje z Tobą na zawsze.' },
+    purchased: { title: 'Plus jest Twój', subtitle: 'Na zawsze. Dziękujemy!' },
     restored: { title: 'Witaj ponownie', subtitle: 'Twój zakup został przywrócony.' },
     alreadyOwned: { title: 'Masz już Plus', subtitle: 'Nie musisz płacić ponownie.' },
   },
   benefits: {
     sessions: { title: 'Własne sesje bez limitu', detail: 'Twórz ich tyle, ile chcesz.' },
-    music: { title: 'Twoja muzyka', detail: 'Dodaj do sesji dowolny podkład.' },
+    music: { title: 'Twoja muzyka', detail: 'Dowolny utwór w tle sesji.' },
   },
   staysFree: 'Twój ton i wszystkie osiem sekwencji pozostają bezpłatne.',
   loadingPrice: 'Sprawdzanie ceny…',
