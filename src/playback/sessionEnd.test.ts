@@ -106,12 +106,14 @@ describe('a new Begin while the end bell rings', () => {
     expect(audioOutput.streams.map((stream) => stream.getState())).toEqual(['closed', 'running']);
   });
 
-  test('keeps the new notification after the previous stream closes', async () => {
+  test('takes over the notification without stopping the foreground service', async () => {
     const { playbackNotification, playSession } = createPlaybackHarness();
     await playSession(PLANNED_SEC + 1);
+    const hideSpy = jest.spyOn(playbackNotification, 'hide');
 
     await playSession(RING_OUT_SEC, { plannedMinutes: 10 });
 
+    expect(hideSpy).not.toHaveBeenCalled();
     expect(playbackNotification.getContent()).toMatchObject({ remainingText: '10 min left' });
   });
 
