@@ -13,9 +13,9 @@ import type { SynthesisContext } from './SynthesisContext';
 
 /** Strikes are scheduled this far ahead, so JavaScript can stall that long without an effect. */
 const LOOK_AHEAD_SEC = 10;
-/** The synthesized sound peaks below 0.5, so even a full-scale track cannot make the sum clip. */
-const MAX_BACKING_GAIN = 0.5;
-const BELL_GAIN = 0.8 * TARGET_GAIN;
+/** The synthesized sound peaks below 0.5, so even a full-scale track leaves the sum below 1. */
+const MAX_BACKING_GAIN = 0.45;
+const BELL_GAIN = 0.9 * TARGET_GAIN;
 
 function getBackingGain(volume: number): number {
   return MAX_BACKING_GAIN * getVolumeGain(volume);

@@ -13,17 +13,19 @@ export type Mix = Record<LayerName, number>;
 const BASE_GAIN = 0.75;
 const DEEP_BASE_GAIN = 1.05;
 const VOICE_RESONANCE_GAIN = 0.95;
-const NOISE_GAIN = 1.3;
+const NOISE_GAIN = 1.2;
 
 /** Gains relative to all sustained layers together. */
 const SPEAKER_HARMONICS_GAIN = 0.95;
-const BOWLS_GAIN = 0.95;
-const GONG_GAIN = 1;
+const BOWLS_GAIN = 1.2;
+const GONG_GAIN = 1.3;
 
 /** Strikes must still be heard at a low level, so their gain rises quickly at first. */
-const STRIKE_LEVEL_EXPONENT = 0.6;
+const STRIKE_LEVEL_EXPONENT = 0.4;
 /** A struck layer counts with this share of its peak power, which also reserves its headroom. */
-const STRIKE_POWER_SHARE = 0.25;
+const STRIKE_POWER_SHARE = 0.12;
+/** Noise peaks higher than tones of equal loudness. Counting it more reserves its headroom. */
+const NOISE_POWER_WEIGHT = 2.6;
 
 function getLevelGain(level: number, exponent = 1): number {
   return (level / LEVEL_RANGE.max) ** exponent;
@@ -42,10 +44,13 @@ export function getMix(sound: SoundConfig, output: Output): Mix {
   const base = sound.mood === 'deep' ? DEEP_BASE_GAIN : BASE_GAIN;
   const voiceResonance = VOICE_RESONANCE_GAIN * getLevelGain(sound.voiceResonance);
   const noise = sound.noise === 'off' ? 0 : NOISE_GAIN * getLevelGain(sound.noiseLevel);
-  const accompanimentPower = base ** 2 + voiceResonance ** 2 + noise ** 2;
   const speakerHarmonics =
-    output === 'speaker' ? SPEAKER_HARMONICS_GAIN * Math.sqrt(1 + accompanimentPower) : 0;
-  const sustainedPower = accompanimentPower + getChordPower(sound, speakerHarmonics);
+    output === 'speaker' ? SPEAKER_HARMONICS_GAIN * Math.hypot(1, base, voiceResonance, noise) : 0;
+  const sustainedPower =
+    base ** 2 +
+    voiceResonance ** 2 +
+    NOISE_POWER_WEIGHT * noise ** 2 +
+    getChordPower(sound, speakerHarmonics);
 
   const bowls = BOWLS_GAIN * getLevelGain(sound.bowls, STRIKE_LEVEL_EXPONENT);
   const gong = GONG_GAIN * getLevelGain(sound.gong, STRIKE_LEVEL_EXPONENT);

@@ -1,4 +1,4 @@
-import { getRms } from './analysis';
+import { getRms, getStereoPeak } from './analysis';
 import type { StereoAudio } from './StereoAudio';
 
 /** b0, b1, b2, a1 and a2 of a biquad filter. */
@@ -52,4 +52,12 @@ export function measureLoudness(audio: StereoAudio) {
   }
   const { left, right } = applyFilter(audio, K_WEIGHTING);
   return -0.691 + 10 * Math.log10(getRms(left) ** 2 + getRms(right) ** 2);
+}
+
+/** Tones without a click stay below this level, -70 dBFS, in `getClickLevel`. */
+export const MAX_CLICK_LEVEL = 3e-4;
+
+/** Returns the peak above 12 kHz. The tones have nothing there, while any step has. */
+export function getClickLevel(audio: StereoAudio) {
+  return getStereoPeak(applyHighPass(applyHighPass(audio, 12_000), 12_000));
 }

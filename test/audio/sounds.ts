@@ -34,3 +34,14 @@ export function getFullSound(note: Note): SoundConfig {
     voiceResonance: 100,
   };
 }
+
+export const UNGUIDED_BREATH = { inhale: 0, hold1: 0, exhale: 0, hold2: 0 };
+
+/** Every sustained tone and nothing else, so that there is no energy at high frequencies. */
+export function getTonalSound(note: Note): SoundConfig {
+  return { ...getProgramSound('voice', note), bowls: 0 };
+}
+
+export function formatNote({ noteName, octave }: Note) {
+  return `${noteName}${octave}`;
+}

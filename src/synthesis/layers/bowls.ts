@@ -24,7 +24,7 @@ const BEAT_RANGE_HZ = [1.2, 4] as const;
 const BOWL_GROUPS: PartialGroup[] = [
   { partials: [{ ratio: 1, amplitude: 1 }], attackSec: 0.05, decaySec: 35 },
   { partials: [{ ratio: 2.8, amplitude: 0.8 }], attackSec: 0.03, decaySec: 28 },
-  { partials: [{ ratio: 5.4, amplitude: 0.45 }], attackSec: 0.02, decaySec: 20 },
+  { partials: [{ ratio: 5.4, amplitude: 0.5 }], attackSec: 0.02, decaySec: 20 },
   { partials: [{ ratio: 8.7, amplitude: 0.14 }], attackSec: 0.02, decaySec: 8 },
 ];
 

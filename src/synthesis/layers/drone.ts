@@ -7,6 +7,8 @@ import { renderWavetable, type Samples, scaleSamples } from '../wavetable';
 export interface DroneVoice {
   rootRatio: number;
   partials: TonePartial[];
+  /** The amplitude slowly swings up and down by this fraction. */
+  driftDepth: number;
 }
 
 export interface DroneOptions {
@@ -21,19 +23,19 @@ const JUST_ROOT_RATIO = 1 / 4;
 /** Keeps the difference of two tones, the binaural beat, well within 0.05 Hz. */
 export const TUNING_TOLERANCE_HZ = 0.01;
 
-/** A voice's amplitude swings by this fraction, which is 7.4 dB from trough to crest. */
-const DRIFT_DEPTH = 0.4;
 const SHORTEST_DRIFT_PERIOD_SEC = 31;
 /** Irrational, so that the voices' combined pattern never repeats. */
 const DRIFT_PERIOD_FACTOR = Math.cbrt(2);
+const DRIFT_PHASE_STEP = 0.382;
 const DRIFT_POINTS_PER_PERIOD = 32;
 
-const WIDTH_GAIN = 0.3;
-const WIDTH_DETUNE_RANGE_HZ = [0.06, 0.16] as const;
-const WIDTH_TOLERANCE_HZ = 0.03;
+const WIDTH_GAIN = 0.25;
+/** Faster than breathing, so that the two rhythms are not confused. */
+const WIDTH_DETUNE_RANGE_HZ = [0.18, 0.36] as const;
+const WIDTH_TOLERANCE_HZ = 0.05;
 
 /** Renders a voice. All just voices share one root, so they stay in phase and never beat. */
-export function renderVoice(
+function renderVoice(
   graph: LayerGraph,
   baseHz: number,
   { rootRatio, partials }: DroneVoice,
@@ -67,18 +69,19 @@ function renderWidth(graph: LayerGraph, baseHz: number, voice: DroneVoice): Samp
 /** Adds sustained voices, each of which swells and recedes on its own period at unchanged power. */
 export function addDrone(graph: LayerGraph, destination: SynthesisNode, drone: DroneOptions): void {
   const { baseHz, voices, isStereo, phaseOffsetRad } = drone;
-  const meanPower = (1 + DRIFT_DEPTH ** 2 / 2) * (isStereo ? 1 + WIDTH_GAIN ** 2 : 1);
   const firstPeriodSec = SHORTEST_DRIFT_PERIOD_SEC * graph.random(1, DRIFT_PERIOD_FACTOR);
   const firstPhase = graph.random(0, 1);
 
   voices.forEach((voice, index) => {
+    const meanPower = (1 + voice.driftDepth ** 2 / 2) * (isStereo ? 1 + WIDTH_GAIN ** 2 : 1);
     const periodSec = firstPeriodSec * DRIFT_PERIOD_FACTOR ** index;
-    const phase = firstPhase + index / voices.length;
+    // Neighbouring voices start far apart in their cycles, so the chord's level stays even.
+    const phase = firstPhase + index * DRIFT_PHASE_STEP;
     const drift = graph.addModulatedGain(destination, {
       periodSec,
       pointsPerPeriod: DRIFT_POINTS_PER_PERIOD,
       getGain: (sessionSec) =>
-        (1 + DRIFT_DEPTH * Math.sin(2 * Math.PI * (phase + sessionSec / periodSec))) /
+        (1 + voice.driftDepth * Math.sin(2 * Math.PI * (phase + sessionSec / periodSec))) /
         Math.sqrt(meanPower),
     });
     graph.addLoop(drift, [renderVoice(graph, baseHz, voice, phaseOffsetRad)]);

@@ -15,7 +15,7 @@ const TIMBRE_SPECTRA: Record<Timbre, number[]> = {
   bright: [1, 0.55, 0.4, 0.28, 0.19, 0.12, 0.07],
 };
 
-/** Pairs of a just ratio and the amplitude of its voice. */
+/** Pairs of a just ratio and the amplitude of its note. */
 // prettier-ignore
 const MOOD_BALANCES: Record<Mood, [number, number][]> = {
   calm: [[3 / 2, 1], [2, 0.85], [5 / 4, 0.35]],
@@ -27,6 +27,10 @@ const MOOD_BALANCES: Record<Mood, [number, number][]> = {
 const ROLL_OFF_HZ = 1800;
 const DEEP_ROLL_OFF_HZ = 500;
 
+/** A note's level moves by 7 dB, and its overtones by 19 dB on a slower period. */
+const FUNDAMENTAL_DRIFT_DEPTH = 0.4;
+const OVERTONE_DRIFT_DEPTH = 0.8;
+
 function roundToEqualTemperament(ratio: number): number {
   return 2 ** (Math.round(12 * Math.log2(ratio)) / 12);
 }
@@ -35,19 +39,31 @@ function getBalance({ mood, harmonyRatios }: Chord): [number, number][] {
   return mood ? MOOD_BALANCES[mood] : harmonyRatios.map((ratio) => [ratio, ratio ** -0.6]);
 }
 
-/** Returns the voices of the chord, which together have unit power. */
+/** Returns two voices per note, its fundamental and its overtones. Together they have unit power. */
 export function getHarmonyVoices(chord: Chord): DroneVoice[] {
   const { baseHz, justTuning, mood, timbre } = chord;
   const rollOffHz = mood === 'deep' ? DEEP_ROLL_OFF_HZ : ROLL_OFF_HZ;
-  const voices = getBalance(chord).map(([justRatio, voiceAmplitude]) => {
+  const notes = getBalance(chord).map(([justRatio, noteAmplitude]) => {
     const rootRatio = justTuning ? justRatio : roundToEqualTemperament(justRatio);
     const partials = TIMBRE_SPECTRA[timbre].map((amplitude, index) => {
       const ratio = rootRatio * (index + 1);
       const rollOffGain = 1 / (1 + ((baseHz * ratio) / rollOffHz) ** 2);
-      return { ratio, amplitude: voiceAmplitude * amplitude * rollOffGain };
+      return { ratio, amplitude: noteAmplitude * amplitude * rollOffGain };
     });
     return { rootRatio, partials };
   });
+  const voices = [
+    ...notes.map(({ rootRatio, partials }) => ({
+      rootRatio,
+      partials: partials.slice(0, 1),
+      driftDepth: FUNDAMENTAL_DRIFT_DEPTH,
+    })),
+    ...notes.map(({ rootRatio, partials }) => ({
+      rootRatio,
+      partials: partials.slice(1),
+      driftDepth: OVERTONE_DRIFT_DEPTH,
+    })),
+  ];
   const gain = getNormalizingGain(
     baseHz,
     voices.flatMap((voice) => voice.partials),

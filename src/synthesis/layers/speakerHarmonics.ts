@@ -18,6 +18,7 @@ const SPECTRUM_WIDTH_OCTAVES = 0.55;
 /** Equally strong neighbouring harmonics of a low note would buzz. */
 const OUT_OF_CHORD_GAIN = 0.3;
 const VOICE_COUNT = 3;
+const DRIFT_DEPTH = 0.35;
 
 function isOctaveOf(harmonic: number, ratio: number): boolean {
   return Number.isInteger(Math.log2(harmonic / ratio));
@@ -44,6 +45,7 @@ export function buildSpeakerHarmonics(graph: LayerGraph, params: SpeakerHarmonic
   const partials = getSpeakerPartials(params);
   const voices = createRange(VOICE_COUNT).map((voiceIndex) => ({
     rootRatio: 1,
+    driftDepth: DRIFT_DEPTH,
     partials: partials.filter((_, index) => index % VOICE_COUNT === voiceIndex),
   }));
   const destination = addBreathingEnvelope(graph, params.breath);

@@ -19,6 +19,8 @@ const OO_FORMANTS = [
 /** A quarter cycle against the other layers: shared partials then neither cancel nor reinforce. */
 const QUADRATURE_RAD = Math.PI / 2;
 
+const DRIFT_DEPTH = 0.35;
+
 function getOoAmplitude(baseHz: number, harmonic: number): number {
   if (harmonic === 1) return 1;
   const formantGain = OO_FORMANTS.reduce(
@@ -53,7 +55,7 @@ export function buildVoiceResonance(graph: LayerGraph, params: VoiceResonancePar
   const partials = normalizePartials(baseHz, getHumPartials(baseHz, harmonicAmplitudes).slice(1));
   addDrone(graph, addBreathingEnvelope(graph, breath), {
     baseHz,
-    voices: [{ rootRatio: 1, partials }],
+    voices: [{ rootRatio: 1, partials, driftDepth: DRIFT_DEPTH }],
     isStereo,
     phaseOffsetRad: QUADRATURE_RAD,
   });

@@ -1,0 +1,1 @@
+export { buildHarness as default } from './buildHarness';
