@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const sharedOptions = {
   roots: ['src', 'dev', 'test', 'scripts'].map((directory) => `<rootDir>/${directory}`),
   // A lookup of a sandbox global is slow enough to dominate signal-processing loops.
@@ -11,6 +13,10 @@ const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
   setupFiles: ['<rootDir>/test/setup/typedArrays.js', '<rootDir>/test/setup/nativeModules.js'],
+  // p-timeout ships only as an ES module, so it joins the preset's list of packages to transform.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(p-timeout|'),
+  ),
   // The "react-native" export condition selects .mjs files, which Jest cannot load.
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':

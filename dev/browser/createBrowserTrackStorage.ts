@@ -37,6 +37,11 @@ export function createBrowserTrackStorage(): TrackStorage {
       return blob.size;
     },
 
+    async readHeader(fileName, byteCount) {
+      const blob = await (await fetch(getFileUri(fileName))).blob();
+      return new Uint8Array(await blob.slice(0, byteCount).arrayBuffer());
+    },
+
     renameFile(fileName, newFileName) {
       urlsByFileName.set(newFileName, getFileUri(fileName));
       urlsByFileName.delete(fileName);

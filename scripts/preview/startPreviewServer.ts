@@ -26,20 +26,25 @@ async function buildBundle(url: string): Promise<void> {
   if (!response.ok) throw new Error(`Bundling failed with status ${response.status}: ${body}`);
 }
 
-/** Serves the development entry point on a free port. `production` omits React's warnings and overlays. */
-export async function startPreviewServer(
-  mode: 'development' | 'production',
-): Promise<PreviewServer> {
+/** Serves the development entry point on a free port, without React's warning overlays. */
+export async function startPreviewServer(): Promise<PreviewServer> {
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
-  const modeArguments = mode === 'production' ? ['--no-dev', '--minify'] : [];
   const metro = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', String(port), ...modeArguments],
+    [
+      require.resolve('expo/bin/cli'),
+      'start',
+      'dev',
+      '--port',
+      String(port),
+      '--no-dev',
+      '--minify',
+    ],
     {
       env: {
         ...process.env,
-        NODE_ENV: mode,
+        NODE_ENV: 'production',
         CI: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',

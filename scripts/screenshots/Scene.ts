@@ -21,6 +21,8 @@ export interface Scene {
   path?: string;
   /** `data` defaults to `sample`. Devices are always scripted. */
   options?: Partial<Pick<PreviewOptions, 'data' | 'store' | 'fault'>>;
+  /** Scenes use Reduce Motion unless this is set, which keeps their pictures repeatable. */
+  hasMotion?: boolean;
   /** Leads from `path` to the state. */
   performSteps?: (driver: SceneDriver) => Promise<unknown>;
 }

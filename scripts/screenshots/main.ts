@@ -59,7 +59,7 @@ async function main(): Promise<void> {
   const browser = await launchChromium();
   const server = options.url
     ? { url: options.url, stopServer: () => undefined }
-    : await startPreviewServer('production');
+    : await startPreviewServer();
 
   async function runJobs(): Promise<void> {
     for (let job = jobs.shift(); job; job = jobs.shift()) {

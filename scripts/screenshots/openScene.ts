@@ -36,6 +36,7 @@ export async function openScene(
     viewport: layout.viewport,
     deviceScaleFactor: pixelRatio,
     locale: language,
+    reducedMotion: scene.hasMotion ? 'no-preference' : 'reduce',
   });
   try {
     const devtools = await page.context().newCDPSession(page);

@@ -27,7 +27,7 @@ const TYPE_STYLES = {
   },
   figure: { fontFamily: 'Fraunces_300Light', fontSize: 26, lineHeight: 32, maxScale: 1.5 },
   headline: { fontFamily: 'Fraunces_400Regular', fontSize: 24, lineHeight: 30, maxScale: 1.5 },
-  cardTitle: { fontFamily: 'Fraunces_400Regular', fontSize: 18, lineHeight: 22, maxScale: 2 },
+  cardTitle: { fontFamily: 'Fraunces_400Regular', fontSize: 17, lineHeight: 22, maxScale: 2 },
   button: { fontFamily: 'Figtree_600SemiBold', fontSize: 17, lineHeight: 22, maxScale: 1.75 },
   body: { fontFamily: 'Figtree_400Regular', fontSize: 16, lineHeight: 22, maxScale: 2 },
   bodyMedium: { fontFamily: 'Figtree_500Medium', fontSize: 16, lineHeight: 22, maxScale: 2 },

@@ -1,3 +1,5 @@
+require('react-native-gesture-handler/jestSetup');
+
 // WatermelonDB's Node dispatcher runs the real SQLiteAdapter on better-sqlite3.
 jest.mock('@nozbe/watermelondb/adapters/sqlite/makeDispatcher', () =>
   jest.requireActual('@nozbe/watermelondb/adapters/sqlite/makeDispatcher/index.js'),

@@ -40,7 +40,7 @@ export function doubleTapButton(name: Name) {
 
 /** Drags the slider labelled `label` to `value` and releases it. */
 export function dragSlider(label: string, value: number) {
-  const slider = screen.getByRole('slider', { name: label }).findByProps({ tapToSeek: true });
+  const slider = screen.getByRole('adjustable', { name: label }).findByProps({ tapToSeek: true });
   return performAction(() => {
     fireEvent(slider, 'valueChange', value);
     fireEvent(slider, 'slidingComplete', value);

@@ -30,6 +30,7 @@ function createPlayerScene(
   return {
     name,
     path: '/sequences',
+    hasMotion: true,
     async performSteps(driver) {
       await playSequence(driver, sequenceKey, playedSec);
       await performSteps?.(driver);

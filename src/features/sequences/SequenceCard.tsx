@@ -4,8 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { SEQUENCES, type SequenceKey } from '../../domain/sequences';
 import { useFormatters } from '../../i18n/useFormatters';
-import { SequenceArtwork } from '../../ui/artwork/SequenceArtwork';
-import { MOTIF_HEIGHT, MOTIF_WIDTH } from '../../ui/artwork/sequenceMotifs';
+import { COVER_ASPECT_RATIO, SequenceCover } from '../../ui/artwork/SequenceArtwork';
 import { VerticalGradient } from '../../ui/artwork/VerticalGradient';
 import { useIsLargeText } from '../../ui/FontScaleContext';
 import { SEQUENCE_PALETTES } from '../../ui/palettes';
@@ -44,7 +43,7 @@ export function SequenceCard({ sequenceKey, onPress }: SequenceCardProps): React
         style={StyleSheet.absoluteFill}
       />
       <View aria-hidden style={styles.artwork}>
-        <SequenceArtwork sequenceKey={sequenceKey} />
+        <SequenceCover sequenceKey={sequenceKey} />
       </View>
       <View style={styles.texts}>
         <Text variant="cardTitle">{name}</Text>
@@ -65,13 +64,14 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   pressed: { opacity: opacities.pressed },
-  artwork: { width: '100%', aspectRatio: MOTIF_WIDTH / MOTIF_HEIGHT },
+  artwork: { width: '100%', aspectRatio: COVER_ASPECT_RATIO },
   texts: {
     flexGrow: 1,
-    minHeight: 80,
+    minHeight: 76,
+    marginTop: -spacing.xl,
     justifyContent: 'flex-end',
     gap: 2,
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
     paddingBottom: spacing.md,
   },
 });

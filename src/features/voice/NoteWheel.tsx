@@ -14,7 +14,7 @@ import { findNoteAtPosition, getNotePosition } from './wheelGeometry';
 
 /** The smallest wheel on which twelve touch targets do not overlap. */
 const MIN_WHEEL_SIZE = 244;
-const MAX_WHEEL_SIZE = 400;
+const MAX_WHEEL_SIZE = 380;
 
 /** Below Android's touch slop, so that a drag from a note wins over scrolling. */
 const DRAG_THRESHOLD = 6;
@@ -77,9 +77,7 @@ export function NoteWheel({ note, onSelect }: NoteWheelProps): ReactElement {
   return (
     <View
       style={styles.slot}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setSize(Math.min(layout.width, layout.height, MAX_WHEEL_SIZE))
-      }
+      onLayout={({ nativeEvent: { layout } }) => setSize(Math.min(layout.width, layout.height))}
     >
       <View
         role="radiogroup"
@@ -107,7 +105,7 @@ export function NoteWheel({ note, onSelect }: NoteWheelProps): ReactElement {
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
-  slot: { ...centered, flexGrow: 1, minHeight: MIN_WHEEL_SIZE },
+  slot: { ...centered, flexGrow: 1, minHeight: MIN_WHEEL_SIZE, maxHeight: MAX_WHEEL_SIZE },
   wheel: { ...centered, position: 'absolute' },
   visual: { ...centered, pointerEvents: 'none' },
   note: {

@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { DEFAULT_NOTE, getFrequencyHz, OCTAVES } from '../../domain/notes';
 import { createManualVoiceNote } from '../../domain/voiceNote';
@@ -16,6 +17,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { Section } from '../../ui/layout/Section';
 import { NOTE_PALETTES } from '../../ui/palettes';
+import { spacing } from '../../ui/tokens';
 import { NoteWheel } from './NoteWheel';
 import { useSaveVoiceNote } from './useSaveVoiceNote';
 
@@ -54,8 +56,10 @@ export function PickNoteScreen(): ReactElement {
         </ButtonRow>
       }
     >
-      <NoteWheel note={note} onSelect={setNoteName} />
-      <Heading variant="headline" title={formatNoteWithHz(note)} />
+      <View style={styles.note}>
+        <NoteWheel note={note} onSelect={setNoteName} />
+        <Heading variant="headline" title={formatNoteWithHz(note)} />
+      </View>
       <Section title={t('voice.pick.octave')}>
         <SegmentedControl
           label={t('voice.pick.octave')}
@@ -67,3 +71,7 @@ export function PickNoteScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+});

@@ -1,5 +1,5 @@
 export const onboarding = {
-  title: 'Meditation tuned to your voice',
+  title: 'Meditation tuned to\u00a0your voice',
   subtitle: 'No account. Nothing leaves this phone.',
   continue: 'Continue',
   safety: {

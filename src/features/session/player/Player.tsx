@@ -63,7 +63,7 @@ export function Player({ session }: { session: SessionSnapshot }): ReactElement 
             remainingSec={config.plannedMinutes * 60 - session.playedSeconds}
           />
           <TransportControls isPlaying={isPlaying} onDim={dimScreen} />
-          <VolumeControls backingVolume={session.hasBackingTrack ? config.backingVolume : null} />
+          <VolumeControls hasBackingTrack={session.hasBackingTrack} />
         </Screen>
       )}
       <ConfirmSheet

@@ -50,11 +50,10 @@ function VolumeSlider({
   );
 }
 
-/** `backingVolume` is null when no backing track plays. */
 export const VolumeControls = memo(function VolumeControls({
-  backingVolume,
+  hasBackingTrack,
 }: {
-  backingVolume: number | null;
+  hasBackingTrack: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const controller = useAtomValue(sessionControllerAtom);
@@ -69,11 +68,11 @@ export const VolumeControls = memo(function VolumeControls({
         onChange={controller.setMasterVolume}
         onCommit={(volume) => updateSettings({ masterVolume: volume })}
       />
-      {backingVolume !== null && (
+      {hasBackingTrack && (
         <VolumeSlider
           icon={Music}
           label={t('session.player.backingVolume')}
-          initialVolume={backingVolume}
+          initialVolume={controller.getBackingVolume()}
           onChange={controller.setBackingVolume}
         />
       )}

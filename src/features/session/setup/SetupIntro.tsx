@@ -60,8 +60,8 @@ export function SetupIntro({ draft }: { draft: SessionConfig }): ReactElement {
     <View style={styles.intro}>
       <View style={styles.hero}>
         {draft.sequenceKey ? (
-          <View aria-hidden style={StyleSheet.absoluteFill}>
-            <SequenceArtwork sequenceKey={draft.sequenceKey} hasSoftEdges />
+          <View aria-hidden style={styles.artwork}>
+            <SequenceArtwork sequenceKey={draft.sequenceKey} />
           </View>
         ) : (
           <NoteVisual size={VISUAL_SIZE}>
@@ -90,7 +90,9 @@ export function SetupIntro({ draft }: { draft: SessionConfig }): ReactElement {
 
 const styles = StyleSheet.create({
   intro: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 128, marginBottom: spacing.xs },
+  hero: { flexGrow: 1, minHeight: 140, marginBottom: spacing.xs },
+  // A motif fades out before its edges, which may therefore lie under the status bar and the name.
+  artwork: { position: 'absolute', top: -spacing.lg, bottom: -spacing.xxl, left: 0, right: 0 },
   header: { position: 'absolute', top: 0, left: 0, right: 0 },
   details: { marginTop: spacing.xs },
 });
