@@ -1,4 +1,11 @@
 import type { HumAnalysis } from '../voiceNote';
+import { createFramer } from './createFramer';
+import { createFundamentalResolver } from './createFundamentalResolver';
+import { createSpectrumSampler, isSameTone } from './createSpectrumSampler';
+import { createToneEstimator } from './createToneEstimator';
+import { findSteadyTone, SEGMENT_FRAME_COUNT } from './findSteadyTone';
+import { GATE_LEVEL_DB, MIN_CONFIDENCE } from './limits';
+import { createTimbre, measureHarmonics } from './timbre';
 
 export interface PitchFailure {
   detectedHz: null;
@@ -13,79 +20,67 @@ export interface PitchTracker {
   pushSamples(samples: Float32Array): void;
   /** Summarises all audio so far. It can be called at any time. */
   getResult(): PitchResult;
-  /** Returns the tone of the last quarter second, or null if there is no steady one. */
+  /** Returns the tone of the last 370 ms, or null if there is no steady one. */
   getCurrentHz(): number | null;
   /** Returns the filtered level of the last frame in dBFS, from MIN_LEVEL_DB up. */
   getCurrentLevelDb(): number;
 }
 
 export const MIN_LEVEL_DB = -100;
-const HOP_SEC = 512 / 44_100;
 
+const MIN_SAMPLE_RATE = 8000;
+const MAX_SAMPLE_RATE = 192_000;
+const GATE_POWER = 10 ** (GATE_LEVEL_DB / 10);
+
+/** Analyses audio as it arrives. docs/pitch-detection.md describes the stages. */
 export function createPitchTracker(sampleRate: number): PitchTracker {
-  const factor = Math.max(1, Math.round(sampleRate / 5512.5));
-  const rate = sampleRate / factor;
-  const hopLength = Math.round(rate * HOP_SEC);
-  const maxLag = Math.ceil(rate / 65) + 1;
-  const signal: number[] = [];
-  const frames: number[] = [];
-  let sum = 0;
-  let count = 0;
-  let levelDb = MIN_LEVEL_DB;
-  let quietCount = 0;
+  if (!(sampleRate >= MIN_SAMPLE_RATE && sampleRate <= MAX_SAMPLE_RATE)) {
+    throw new RangeError(
+      `sampleRate must be from ${MIN_SAMPLE_RATE} to ${MAX_SAMPLE_RATE}, received ${sampleRate}`,
+    );
+  }
+  const estimateToneHz = createToneEstimator();
+  const sampler = createSpectrumSampler(sampleRate);
+  const tonesHz: number[] = [];
+  let audibleFrameCount = 0;
+  let currentPower = 0;
 
-  function sumDifferences(lag: number): number {
-    let total = 0;
-    for (let index = signal.length - 4 * hopLength; index < signal.length; index += 2) {
-      total += ((signal[index] ?? 0) - (signal[index - lag] ?? 0)) ** 2;
+  const pushSamples = createFramer(sampleRate, sampler.inputLength, (frame) => {
+    currentPower = frame.power;
+    const isAudible = frame.power >= GATE_POWER;
+    if (isAudible) audibleFrameCount++;
+    const toneHz = isAudible ? estimateToneHz(frame) : 0;
+    tonesHz.push(toneHz);
+    sampler.addFrame(toneHz, frame.inputHistory);
+  });
+
+  function getResult(): PitchResult {
+    const resolveFundamentalHz = createFundamentalResolver(sampler.toneSpectra);
+    const { frequencyHz, confidence } = findSteadyTone(tonesHz.map(resolveFundamentalHz));
+    if (confidence < MIN_CONFIDENCE) {
+      const isLoudEnough = audibleFrameCount > MIN_CONFIDENCE * tonesHz.length;
+      return { detectedHz: null, confidence, failure: isLoudEnough ? 'unsteady' : 'tooQuiet' };
     }
-    return total;
+    const measurements = sampler.toneSpectra.flatMap(({ spectrum, toneHz }) => {
+      const fundamentalHz = resolveFundamentalHz(toneHz);
+      return isSameTone(fundamentalHz, frequencyHz)
+        ? [measureHarmonics(spectrum, fundamentalHz)]
+        : [];
+    });
+    return { detectedHz: frequencyHz, confidence, harmonicAmplitudes: createTimbre(measurements) };
   }
 
-  function estimateHz(): number {
-    let [total, before, previous] = [0, 0, 0];
-    for (let lag = 1; lag <= maxLag; lag++) {
-      const current = sumDifferences(lag);
-      if (previous < before && previous <= current && previous * lag < 0.2 * total) {
-        return rate / (lag - 1 + (before - current) / (2 * (before - 2 * previous + current)));
-      }
-      total += current;
-      [before, previous] = [previous, current];
-    }
-    return 0;
-  }
-
-  function summarizeFrames(framesHz: number[]): { hz: number; share: number } {
-    const voiced = framesHz.filter((hz) => hz > 0).sort((left, right) => left - right);
-    const hz = voiced[voiced.length >> 1] ?? 0;
-    const steady = voiced.filter((frameHz) => Math.abs(Math.log2(frameHz / hz)) < 1 / 12);
-    return { hz, share: steady.length / Math.max(1, framesHz.length) };
+  function getCurrentHz(): number | null {
+    const resolveFundamentalHz = createFundamentalResolver(sampler.toneSpectra);
+    const recentHz = tonesHz.slice(-SEGMENT_FRAME_COUNT).map(resolveFundamentalHz);
+    const { frequencyHz, confidence } = findSteadyTone(recentHz);
+    return confidence >= MIN_CONFIDENCE ? frequencyHz : null;
   }
 
   return {
-    pushSamples(samples) {
-      for (const sample of samples) {
-        sum += sample || 0;
-        if (++count < factor) continue;
-        signal.push(sum / factor);
-        [sum, count] = [0, 0];
-        if (signal.length % hopLength !== 0) continue;
-        const rms = Math.hypot(...signal.slice(-4 * hopLength)) / Math.sqrt(4 * hopLength);
-        levelDb = Math.max(MIN_LEVEL_DB, 20 * Math.log10(rms));
-        if (levelDb < -45) quietCount++;
-        frames.push(levelDb < -45 ? 0 : estimateHz());
-      }
-    },
-    getResult() {
-      const { hz, share } = summarizeFrames(frames);
-      if (share >= 0.4) return { detectedHz: hz, confidence: share, harmonicAmplitudes: [1] };
-      const failure = quietCount >= 0.6 * frames.length ? 'tooQuiet' : 'unsteady';
-      return { detectedHz: null, confidence: share, failure };
-    },
-    getCurrentHz() {
-      const { hz, share } = summarizeFrames(frames.slice(-22));
-      return share >= 0.5 ? hz : null;
-    },
-    getCurrentLevelDb: () => levelDb,
+    pushSamples,
+    getResult,
+    getCurrentHz,
+    getCurrentLevelDb: () => Math.max(MIN_LEVEL_DB, 10 * Math.log10(currentPower)),
   };
 }
