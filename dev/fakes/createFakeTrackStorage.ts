@@ -34,6 +34,8 @@ export const FAKE_AUDIO_FILE: FakeAudioFile = {
   durationSec: 185,
 };
 
+const HEADERS = { mp3: 'ID3', m4a: '\0\0\0 ftypM4A ', wav: 'RIFF\0\0\0\0WAVE', ogg: 'OggS' };
+
 export function createFakeTrackStorage(): FakeTrackStorage {
   const files = new Map<string, FakeAudioFile>();
   const sourceFiles = new Map<string, FakeAudioFile>();
@@ -102,6 +104,12 @@ export function createFakeTrackStorage(): FakeTrackStorage {
       return file.sizeBytes;
     },
 
+    async readHeader(fileName, byteCount) {
+      await startOperation('readHeader');
+      const { format } = getFile(files, fileName);
+      return new TextEncoder().encode(format ? HEADERS[format] : 'Not audio').slice(0, byteCount);
+    },
+
     async renameFile(fileName, newFileName) {
       await startOperation('renameFile');
       files.set(newFileName, getFile(files, fileName));
@@ -111,7 +119,7 @@ export function createFakeTrackStorage(): FakeTrackStorage {
     async probeDuration(fileName) {
       await startOperation('probeDuration');
       const { format, durationSec } = getFile(files, fileName);
-      if (format === null || (format === 'm4a') !== fileName.endsWith('.m4a')) {
+      if (format === null || !fileName.endsWith(`.${format}`)) {
         throw new Error(`File "${fileName}" is not decodable`);
       }
       return durationSec;

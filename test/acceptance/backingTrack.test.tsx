@@ -43,7 +43,9 @@ test('acceptance 10: after the purchase, an added mp3 plays under the session', 
 
   await pressButton('Begin');
 
-  const expectedUris = [...app.trackStorage.files.keys()].map(app.trackStorage.getFileUri);
+  const expectedUris = [...app.trackStorage.files.keys()].map((name) =>
+    app.trackStorage.getFileUri(name),
+  );
   expect(expectedUris).toHaveLength(1);
   expect(app.backingTrackPlayer.getPlayingUris()).toEqual(expectedUris);
 });

@@ -8,6 +8,7 @@ import {
   type PickedFile,
   type TrackStorage,
 } from '../../services/trackStorage/TrackStorage';
+import { detectExtension, SIGNATURE_BYTE_COUNT } from './detectExtension';
 import {
   getUniqueTitle,
   MIME_TYPE_BY_EXTENSION,
@@ -21,11 +22,6 @@ export type ImportFailure =
 export type ImportResult = { track: BackingTrack } | { failure: ImportFailure };
 
 type ImportServices = Pick<Services, 'database' | 'trackStorage'>;
-
-interface ProbedFile {
-  extension: TrackExtension;
-  durationSec: number;
-}
 
 class ImportError extends Error {
   constructor(
@@ -52,27 +48,18 @@ async function copyWithinLimit(
   return sizeBytes;
 }
 
-/** The extension selects the decoder, so a mislabelled file is renamed for the other decoder. */
-async function probeWithEitherDecoder(
+/** Renames a mislabelled copy, and resolves with the extension that matches its content. */
+async function correctExtension(
   trackStorage: TrackStorage,
   fileId: string,
-  extension: TrackExtension,
-): Promise<ProbedFile> {
-  const fileName = `${fileId}.${extension}`;
-  const durationSec = await trackStorage.probeDuration(fileName).catch(() => null);
-  if (durationSec !== null) return { extension, durationSec };
-
-  const otherExtension = extension === 'm4a' ? 'mp3' : 'm4a';
-  const otherFileName = `${fileId}.${otherExtension}`;
-  await trackStorage.renameFile(fileName, otherFileName);
-  try {
-    return {
-      extension: otherExtension,
-      durationSec: await trackStorage.probeDuration(otherFileName),
-    };
-  } catch (error) {
-    throw new ImportError('corrupt', error);
-  }
+  declaredExtension: TrackExtension,
+): Promise<TrackExtension> {
+  const fileName = `${fileId}.${declaredExtension}`;
+  const header = await trackStorage.readHeader(fileName, SIGNATURE_BYTE_COUNT);
+  const extension = detectExtension(header) ?? declaredExtension;
+  if (extension !== declaredExtension)
+    await trackStorage.renameFile(fileName, `${fileId}.${extension}`);
+  return extension;
 }
 
 async function storeTrack(
@@ -85,16 +72,16 @@ async function storeTrack(
   // The user's name never becomes a path: it may repeat, and the player does not decode URIs.
   const fileId = randomId();
   const sizeBytes = await copyWithinLimit(trackStorage, source, `${fileId}.${name.extension}`);
-  const { extension, durationSec } = await probeWithEitherDecoder(
-    trackStorage,
-    fileId,
-    name.extension,
-  );
+  const extension = await correctExtension(trackStorage, fileId, name.extension);
+  const fileName = `${fileId}.${extension}`;
+  const durationSec = await trackStorage.probeDuration(fileName).catch((error: unknown) => {
+    throw new ImportError('corrupt', error);
+  });
 
   const existingTitles = (await listBackingTracks(database)).map((track) => track.displayName);
   return createBackingTrack(database, {
     displayName: getUniqueTitle(name.title, existingTitles),
-    fileName: `${fileId}.${extension}`,
+    fileName,
     mimeType: MIME_TYPE_BY_EXTENSION[extension],
     durationSec,
     sizeBytes,

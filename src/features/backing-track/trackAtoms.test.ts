@@ -49,6 +49,7 @@ describe('an accepted file', () => {
     [{ name: '../../rain.wav', format: 'wav' }, 'wav', 'audio/wav'],
     [{ name: 'rain.ogg', format: 'ogg' }, 'ogg', 'audio/ogg'],
     [{ name: 'mislabelled.mp3', format: 'm4a' }, 'm4a', 'audio/mp4'],
+    [{ name: 'mislabelled.mp3', format: 'wav' }, 'wav', 'audio/wav'],
     [{ name: 'mislabelled.m4a', format: 'mp3' }, 'mp3', 'audio/mpeg'],
   ])('%j is stored under a generated name ending in .%s', async (pick, extension, mimeType) => {
     await library.addTrack(pick);
@@ -107,6 +108,8 @@ describe('a refused file leaves no copy and no record', () => {
     ['pickFile', new Error('no activity'), 'pickerFailed'],
     ['copyFile', new DiskFullError(), 'diskFull'],
     ['copyFile', new Error('permission denied'), 'unreadable'],
+    ['readHeader', new Error('I/O error'), 'saveFailed'],
+    ['probeDuration', new Error('I/O error'), 'corrupt'],
     ['renameFile', new Error('I/O error'), 'saveFailed'],
   ] as const)('%s rejects with %s', async (operation, error, failure) => {
     library.trackStorage.failNext(operation, error);

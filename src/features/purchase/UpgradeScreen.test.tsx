@@ -81,7 +81,8 @@ test.each<[string, PurchaseScenario, string, boolean]>([
 
 test('cancelling the payment sheet leaves the texts as they were', async () => {
   await openUpgrade('cancelled');
-  const getTexts = () => screen.getAllByText(/./).map((element) => element.children.join());
+  const getTexts = () =>
+    screen.getAllByText(/./).map((element) => element.props.children as unknown);
   const expectedTexts = getTexts();
 
   await pressButton(BUY);

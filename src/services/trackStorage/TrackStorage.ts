@@ -20,10 +20,12 @@ export interface TrackStorage {
    * Any rejection can leave a partial copy.
    */
   copyFile(source: PickedFile, fileName: string): Promise<number>;
+  /** Resolves with the first `byteCount` bytes, or with all of a shorter file. */
+  readHeader(fileName: string, byteCount: number): Promise<Uint8Array>;
   renameFile(fileName: string, newFileName: string): Promise<void>;
   /**
    * Resolves with the duration in seconds. Rejects when the file is missing or undecodable. The
-   * extension selects the decoder: one reads m4a, and another reads mp3, wav and ogg.
+   * extension selects the decoder, here and in playback.
    */
   probeDuration(fileName: string): Promise<number>;
   getFileUri(fileName: string): string;

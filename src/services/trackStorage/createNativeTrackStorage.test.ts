@@ -84,6 +84,17 @@ describe('copyFile', () => {
   });
 });
 
+test.each([
+  [3, '123'],
+  [12, '12345'],
+])('readHeader of %d bytes from a 5-byte file gives "%s"', async (byteCount, expectedText) => {
+  await storage.copyFile(createPickedFile(), 'id.mp3');
+
+  const header = await storage.readHeader('id.mp3', byteCount);
+
+  expect(String.fromCharCode(...header)).toBe(expectedText);
+});
+
 describe('probeDuration', () => {
   test('passes the file URI to the decoder', async () => {
     jest.mocked(getAudioDuration).mockResolvedValue(12.5);

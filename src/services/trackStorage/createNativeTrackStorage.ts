@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { getAudioDuration } from 'react-native-audio-api';
 
@@ -54,6 +54,16 @@ export function createNativeTrackStorage(): TrackStorage {
         throw new DiskFullError(`No disk space for "${fileName}"`, { cause: error });
       }
     },
+
+    readHeader: (fileName, byteCount) =>
+      toPromise(() => {
+        const handle = getTrackFile(fileName).open(FileMode.ReadOnly);
+        try {
+          return handle.readBytes(byteCount);
+        } finally {
+          handle.close();
+        }
+      }),
 
     renameFile: (fileName, newFileName) => getTrackFile(fileName).move(getTrackFile(newFileName)),
 
