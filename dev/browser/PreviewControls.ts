@@ -12,6 +12,8 @@ export interface PreviewControls {
   microphone: FakeMicrophone;
   trackStorage: FakeTrackStorage;
   createHum: typeof createHum;
+  /** Does what Android's Back button does. */
+  pressSystemBack: () => void;
   /** Makes every later database read or write fail. */
   failDatabase: (operation: 'read' | 'write') => void;
 }

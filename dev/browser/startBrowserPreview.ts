@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { Dimensions } from 'react-native';
 
 import { registerApp } from '../../src/registerApp';
@@ -41,6 +42,8 @@ function FailingHost(): never {
 function overrideFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get.bind(Dimensions);
   Dimensions.get = (dimension) => ({ ...getDimensions(dimension), fontScale });
+  // Registered first, so that every later listener receives the changed event.
+  Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
 }
 
 async function startPreview(options: PreviewOptions): Promise<void> {
@@ -51,6 +54,7 @@ async function startPreview(options: PreviewOptions): Promise<void> {
     microphone: createFakeMicrophone(),
     trackStorage: createFakeTrackStorage(),
     createHum,
+    pressSystemBack: () => router.back(),
     failDatabase: (operation) => failDatabase(database, operation),
   };
   const devices =

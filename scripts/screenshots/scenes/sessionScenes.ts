@@ -69,7 +69,7 @@ export const SESSION_SCENES: Scene[] = [
     pressButton(t('session.player.dim')),
   ),
   createPlayerScene('player-confirm-stop', 'heartHarmony', 203, ({ page }) =>
-    page.evaluate(() => history.back()),
+    page.evaluate(() => previewControls.pressSystemBack()),
   ),
   createPlayerScene('summary-stopped', 'heartHarmony', 432, ({ t, pressButton }) =>
     pressButton(t('session.player.stop')),

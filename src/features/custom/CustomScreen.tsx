@@ -22,8 +22,8 @@ import { CustomStatus } from './CustomStatus';
 import { ListenButton } from './ListenButton';
 import { NewPresetSheet } from './presets/NewPresetSheet';
 import { PresetSection } from './presets/PresetSection';
-import { useCustomForm } from './useCustomForm';
 import { usePresets } from './presets/usePresets';
+import { useCustomForm } from './useCustomForm';
 
 export function CustomScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,9 +6,10 @@ import { useGradientId } from './useGradientId';
 /** Pairs of offset and opacity that approximate a Gaussian falloff. */
 const FALLOFF = [
   [0, 0.5],
-  [0.25, 0.36],
-  [0.5, 0.15],
-  [0.75, 0.035],
+  [0.28, 0.38],
+  [0.55, 0.16],
+  [0.75, 0.04],
+  [0.87, 0.008],
   [1, 0],
 ] as const;
 

@@ -13,8 +13,8 @@ export function Sphere({ palette }: { palette: Palette }): ReactElement {
   const [gradientId, gradientPaint] = useGradientId();
   return (
     <View style={styles.overhang}>
-      <Svg width="100%" height="100%" viewBox="-130 -130 260 260">
-        <Glow radius={130} color={palette.base} />
+      <Svg width="100%" height="100%" viewBox="-115 -115 230 230">
+        <Glow radius={115} color={palette.base} />
         <Defs>
           <RadialGradient id={gradientId} cx="50%" cy="44%" fx="50%" fy="44%" r="56%">
             <Stop offset={0} stopColor={colors.sphereCore} />
@@ -36,5 +36,5 @@ export function Sphere({ palette }: { palette: Palette }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  overhang: { position: 'absolute', top: '-15%', left: '-15%', width: '130%', height: '130%' },
+  overhang: { position: 'absolute', top: '-7.5%', left: '-7.5%', width: '115%', height: '115%' },
 });

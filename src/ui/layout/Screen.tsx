@@ -82,12 +82,12 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.screen,
   },
-  header: { paddingBottom: spacing.sm },
+  header: { paddingBottom: spacing.md },
   body: { flex: 1 },
-  footer: { gap: spacing.md, paddingBottom: spacing.md },
-  footerFade: { top: -spacing.lg, left: 0, right: 0, height: spacing.lg },
+  footer: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  footerFade: { top: -spacing.md, left: 0, right: 0, height: spacing.md },
 });
 
 export const screenStyles = StyleSheet.create({
-  content: { ...styles.column, flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
+  content: { ...styles.column, flexGrow: 1, gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -64,9 +64,11 @@ export function SetupIntro({ draft }: { draft: SessionConfig }): ReactElement {
             <SequenceArtwork sequenceKey={draft.sequenceKey} />
           </View>
         ) : (
-          <NoteVisual size={VISUAL_SIZE}>
-            <NoteLabel note={draft.baseNote} visualSize={VISUAL_SIZE} />
-          </NoteVisual>
+          <View style={styles.visual}>
+            <NoteVisual size={VISUAL_SIZE}>
+              <NoteLabel note={draft.baseNote} visualSize={VISUAL_SIZE} />
+            </NoteVisual>
+          </View>
         )}
         <View style={styles.header}>
           <ScreenHeader />
@@ -90,9 +92,10 @@ export function SetupIntro({ draft }: { draft: SessionConfig }): ReactElement {
 
 const styles = StyleSheet.create({
   intro: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 140, marginBottom: spacing.xs },
+  hero: { flexGrow: 1, minHeight: 124, marginBottom: spacing.xs },
   // A motif fades out before its edges, which may therefore lie under the status bar and the name.
   artwork: { position: 'absolute', top: -spacing.lg, bottom: -spacing.xxl, left: 0, right: 0 },
+  visual: { flexGrow: 1, marginBottom: -spacing.xl },
   header: { position: 'absolute', top: 0, left: 0, right: 0 },
   details: { marginTop: spacing.xs },
 });
