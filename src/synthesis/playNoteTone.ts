@@ -1,7 +1,6 @@
 import { createFade, getEarliestTime, scheduleBreakpoints } from './automation';
 import { createRandom } from './createRandom';
 import type { LayerGraph } from './LayerGraph';
-import { TUNING_TOLERANCE_HZ } from './layers/drone';
 import { getSpeakerPartials, SPEAKER_CUTOFF_HZ } from './layers/speakerHarmonics';
 import { getHumPartials } from './layers/voiceResonance';
 import { getVolumeGain, normalizePartials, TARGET_GAIN, type TonePartial } from './loudness';
@@ -21,6 +20,7 @@ export interface NoteToneOptions {
 export const NOTE_TONE_SEC = 2.4;
 const ATTACK_SEC = 0.25;
 const RELEASE_SEC = 0.9;
+const TUNING_TOLERANCE_HZ = 0.03;
 
 function getNotePartials({ frequencyHz, harmonicAmplitudes }: NoteToneOptions): TonePartial[] {
   const hum = normalizePartials(frequencyHz, getHumPartials(frequencyHz, harmonicAmplitudes));

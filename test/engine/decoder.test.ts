@@ -4,7 +4,6 @@ import path from 'node:path';
 
 import { getMaxDifference, getPeak, getToneAmplitude, sliceAudio } from '../audio/analysis';
 import { RecordingContext } from '../audio/RecordingContext';
-import type { RecordingNode } from '../audio/RecordingNode';
 import { recordSession } from '../audio/recordSession';
 import { getTonalSound, LOWEST_NOTE } from '../audio/sounds';
 import { renderOnNativeEngine } from './nativeEngine';
@@ -95,7 +94,7 @@ test('mixes a streamed full-scale stereo file down to mono in Speaker mode', asy
   const filePath = path.join(directory, 'left only.wav');
   generateTrackFile(filePath, LEFT_TONE);
   const { graph, playUntil } = recordSession(getTonalSound(LOWEST_NOTE), { output: 'speaker' });
-  const commands = createTrackCommands(filePath, (graph.backingTrackInput as RecordingNode).id);
+  const commands = createTrackCommands(filePath, graph.backingTrackInput);
 
   const { left, right, sampleRate } = sliceAudio(
     await renderOnNativeEngine(playUntil(5), commands),

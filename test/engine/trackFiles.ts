@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
 
+import type { SynthesisNode } from '../../src/synthesis/SynthesisContext';
 import { DESTINATION_ID } from '../audio/Recording';
 import { RecordingContext } from '../audio/RecordingContext';
+import { RecordingNode } from '../audio/RecordingNode';
 import type { TimedCommand } from './createReplayScript';
 import { replayOnNativeEngine } from './nativeEngine';
 
@@ -22,10 +24,8 @@ export async function probeTrackDuration(filePath: string) {
 }
 
 /** Returns the commands that stream a file in a loop. The harness then renders in real time. */
-export function createTrackCommands(
-  filePath: string,
-  destinationId = DESTINATION_ID,
-): TimedCommand[] {
+export function createTrackCommands(filePath: string, destination?: SynthesisNode): TimedCommand[] {
+  const destinationId = destination instanceof RecordingNode ? destination.id : DESTINATION_ID;
   return [
     { timeSec: 0, command: ['startFile', FILE_NODE_ID, filePath] },
     { timeSec: 0, command: ['connect', FILE_NODE_ID, destinationId] },

@@ -1,13 +1,15 @@
 import type { LayerGraph } from '../LayerGraph';
 import { normalizePartials } from '../loudness';
 import { panToSide, renderWavetable, type Samples } from '../wavetable';
-import { TUNING_TOLERANCE_HZ } from './drone';
 
 export interface BaseParams {
   baseHz: number;
   /** Null centres the base tone, without a binaural beat. */
   binauralBeatHz: number | null;
 }
+
+/** Keeps the difference of the two tones, the binaural beat, well within 0.05 Hz. */
+const TUNING_TOLERANCE_HZ = 0.01;
 
 function renderSine({ sampleRate }: LayerGraph, frequencyHz: number): Samples {
   return renderWavetable({

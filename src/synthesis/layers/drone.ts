@@ -20,8 +20,8 @@ export interface DroneOptions {
 
 /** Every just interval of the app is a multiple of a quarter of the base frequency. */
 const JUST_ROOT_RATIO = 1 / 4;
-/** Keeps the difference of two tones, the binaural beat, well within 0.05 Hz. */
-export const TUNING_TOLERANCE_HZ = 0.01;
+/** Less than a cent on the lowest note. */
+const TUNING_TOLERANCE_HZ = 0.03;
 
 const SHORTEST_DRIFT_PERIOD_SEC = 31;
 /** Irrational, so that the voices' combined pattern never repeats. */

@@ -1,7 +1,7 @@
 import type { LayerGraph } from '../LayerGraph';
 import { getNormalizingGain, type TonePartial } from '../loudness';
 import type { SynthesisParam } from '../SynthesisContext';
-import { renderWavetable, scaleSamples } from '../wavetable';
+import { renderWavetable, type Samples, scaleSamples } from '../wavetable';
 
 export interface Strike {
   sessionSec: number;
@@ -48,7 +48,7 @@ function renderPannedSine(
   frequencyHz: number,
   amplitude: number,
   pan: number,
-): Float32Array<ArrayBuffer>[] {
+): Samples[] {
   const panAngleRad = ((pan + 1) * Math.PI) / 4;
   const left = renderWavetable({
     sampleRate,
