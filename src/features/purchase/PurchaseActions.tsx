@@ -54,26 +54,26 @@ export function PurchaseActions({ outcome, onOutcomeChange }: PurchaseActionsPro
     void startStoreActivity(newActivity).then(onOutcomeChange);
   }
 
-  function retry(): void {
+  function retryLoading(): void {
     onOutcomeChange(null);
     retryPrice();
   }
 
   function getPrimaryAction(): { label: string; onPress: () => void; isBusy?: boolean } {
-    const buy = (): void => startActivity('purchasing');
+    const buyPlus = (): void => startActivity('purchasing');
     if (activity === 'purchasing') {
-      return { label: t('purchase.purchasing'), onPress: buy, isBusy: true };
+      return { label: t('purchase.purchasing'), onPress: buyPlus, isBusy: true };
     }
     if (outcome === 'pending' || outcome === 'grantFailed') {
       return { label: t('common.done'), onPress: goBack };
     }
     switch (priceState.status) {
       case 'loading':
-        return { label: t('purchase.loadingPrice'), onPress: buy, isBusy: true };
+        return { label: t('purchase.loadingPrice'), onPress: buyPlus, isBusy: true };
       case 'failed':
-        return { label: t('common.retry'), onPress: retry };
+        return { label: t('common.retry'), onPress: retryLoading };
       case 'loaded':
-        return { label: t('purchase.buy', { price: priceState.price }), onPress: buy };
+        return { label: t('purchase.buy', { price: priceState.price }), onPress: buyPlus };
     }
   }
 

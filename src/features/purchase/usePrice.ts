@@ -5,7 +5,7 @@ import { useServices } from '../../state/services';
 type PriceState = { status: 'loading' | 'failed' } | { status: 'loaded'; price: string };
 
 /** Asks the store for the price of Plus on mount. */
-export function usePrice(): [priceState: PriceState, retry: () => void] {
+export function usePrice(): [priceState: PriceState, retryPrice: () => void] {
   const { purchaseGateway } = useServices();
   const [priceState, setPriceState] = useState<PriceState>({ status: 'loading' });
 
@@ -21,10 +21,10 @@ export function usePrice(): [priceState: PriceState, retry: () => void] {
 
   useEffect(loadPrice, [loadPrice]);
 
-  function retry(): void {
+  function retryPrice(): void {
     setPriceState({ status: 'loading' });
     loadPrice();
   }
 
-  return [priceState, retry];
+  return [priceState, retryPrice];
 }

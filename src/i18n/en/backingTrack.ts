@@ -4,13 +4,14 @@ export const backingTrack = {
   noneDetail: 'Only the sound of the session',
   listTitle: 'Your tracks',
   listCaption: 'A track loops under the session, with its own volume.',
-  details: '{{duration}} · {{megabytes, number(maximumFractionDigits: 1)}} MB',
+  details: '{{duration}} · {{megabytes, number(maximumFractionDigits: 1)}}\u00A0MB',
   add: 'Add a track',
   copying: 'Copying to the app…',
   loading: 'Loading your tracks',
   empty: {
     title: 'Bring your own music',
-    message: 'Add an MP3, M4A, WAV or OGG file of up to {{limit}} MB. It never leaves your phone.',
+    message:
+      'Add an MP3, M4A, WAV or OGG file of up to {{limit}}\u00A0MB. It never leaves your phone.',
   },
   loadFailed: {
     title: 'Couldn’t load your tracks',
@@ -28,7 +29,7 @@ export const backingTrack = {
       title: 'This file type isn’t supported',
       detail: 'Choose an MP3, M4A, WAV or OGG file.',
     },
-    tooLarge: { title: 'This file is too large', detail: 'Choose one of up to {{limit}} MB.' },
+    tooLarge: { title: 'This file is too large', detail: 'Choose one of up to {{limit}}\u00A0MB.' },
     empty: { title: 'This file is empty', detail: 'Download it again or choose another one.' },
     corrupt: {
       title: 'This file can’t be played',

@@ -7,13 +7,13 @@ export const backingTrack: Translation<typeof source> = {
   noneDetail: 'Tylko dźwięki sesji',
   listTitle: 'Twoje utwory',
   listCaption: 'Utwór gra w pętli i ma osobną głośność.',
-  details: '{{duration}} · {{megabytes, number(maximumFractionDigits: 1)}} MB',
+  details: '{{duration}} · {{megabytes, number(maximumFractionDigits: 1)}}\u00A0MB',
   add: 'Dodaj utwór',
   copying: 'Kopiowanie do aplikacji…',
   loading: 'Wczytywanie utworów',
   empty: {
     title: 'Dodaj swoją muzykę',
-    message: 'Wybierz plik MP3, M4A, WAV lub OGG do {{limit}} MB. Zostanie w Twoim telefonie.',
+    message: 'Wybierz plik MP3, M4A, WAV lub OGG do {{limit}}\u00A0MB. Zostanie w Twoim telefonie.',
   },
   loadFailed: {
     title: 'Nie udało się wczytać utworów',
@@ -33,7 +33,7 @@ export const backingTrack: Translation<typeof source> = {
     },
     tooLarge: {
       title: 'Ten plik jest za duży',
-      detail: 'Wybierz taki, który ma najwyżej {{limit}} MB.',
+      detail: 'Wybierz taki, który ma najwyżej {{limit}}\u00A0MB.',
     },
     empty: { title: 'Ten plik jest pusty', detail: 'Pobierz go ponownie lub wybierz inny.' },
     corrupt: {
