@@ -20,7 +20,7 @@ export function setUpBrowser(extraArguments: string[] = []) {
 
   return {
     /** Opens the preview with the browser's real microphone, file picker and audio. */
-    async openPreview(pathAndQuery = '/') {
+    openPreview: async (pathAndQuery = '/') => {
       const page = await browser.newPage({
         viewport: LAYOUTS.phone.viewport,
         locale: 'en',

@@ -31,6 +31,8 @@ export async function captureOutput(page: Page, timeSec: number) {
     (time) => (outputAnalysers[0]?.context.currentTime ?? 0) > time,
     timeSec,
   );
+  // A running context would advance between the reads of the two channels.
+  await page.evaluate(() => (outputAnalysers[0]?.context as AudioContext).suspend());
   const [left = [], right = []] = await page.evaluate(() =>
     outputAnalysers.map((analyser) => {
       const samples = new Float32Array(analyser.fftSize);
@@ -38,5 +40,6 @@ export async function captureOutput(page: Page, timeSec: number) {
       return Array.from(samples);
     }),
   );
+  await page.evaluate(() => (outputAnalysers[0]?.context as AudioContext).resume());
   return { left: Float32Array.from(left), right: Float32Array.from(right), sampleRate: 48_000 };
 }

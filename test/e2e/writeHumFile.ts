@@ -2,18 +2,25 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { WaveFile } from 'wavefile';
+
 import { createHum, type HumOptions } from '../../dev/signals/createHum';
-import { encodeWavFrames, encodeWavHeader } from '../../scripts/render/wav';
 
 const SAMPLE_RATE = 44_100;
 
-/** Writes a generated hum as a WAV file that lasts until the end of the test file. */
+/** Writes a generated hum as a 16-bit WAV file, the format that Chromium takes as a microphone. */
 export function writeHumFile(fileName: string, options: HumOptions) {
   const directory = mkdtempSync(join(tmpdir(), 'meditation-e2e-'));
   afterAll(() => rmSync(directory, { recursive: true }));
   const samples = createHum({ ...options, sampleRate: SAMPLE_RATE });
-  const frames = encodeWavFrames({ left: samples, right: samples, sampleRate: SAMPLE_RATE });
   const filePath = join(directory, fileName);
-  writeFileSync(filePath, Buffer.concat([encodeWavHeader(SAMPLE_RATE, samples.length), frames]));
+  const wave = new WaveFile();
+  wave.fromScratch(
+    1,
+    SAMPLE_RATE,
+    '16',
+    Int16Array.from(samples, (sample) => sample * 32_767),
+  );
+  writeFileSync(filePath, wave.toBuffer());
   return filePath;
 }

@@ -30,17 +30,18 @@ function NoteButton({ noteName, radius, isSelected, onSelect }: NoteButtonProps)
   const label = useFormatters().formatNoteName(noteName);
   const { highlight, base } = NOTE_PALETTES[noteName];
   const [x, y] = getNotePosition(noteName, radius);
-  const dragGesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId(`drag-${noteName}`)
-        .runOnJS(true)
-        .minDistance(DRAG_THRESHOLD)
-        .onUpdate((event) =>
-          onSelect(findNoteAtPosition([x + event.translationX, y + event.translationY])),
-        ),
-    [noteName, onSelect, x, y],
-  );
+  // A drag that starts on this note must not end as a press on it.
+  const [hasDragged, setHasDragged] = useState(false);
+  const dragGesture = useMemo(() => {
+    const [left, top] = [x - sizes.touchTarget / 2, y - sizes.touchTarget / 2];
+    return Gesture.Pan()
+      .withTestId(`drag-${noteName}`)
+      .runOnJS(true)
+      .minDistance(DRAG_THRESHOLD)
+      .onBegin(() => setHasDragged(false))
+      .onStart(() => setHasDragged(true))
+      .onUpdate((event) => onSelect(findNoteAtPosition([left + event.x, top + event.y])));
+  }, [noteName, onSelect, x, y]);
 
   return (
     <GestureDetector gesture={dragGesture}>
@@ -48,7 +49,7 @@ function NoteButton({ noteName, radius, isSelected, onSelect }: NoteButtonProps)
         role="radio"
         aria-label={label}
         aria-checked={isSelected}
-        onPress={() => onSelect(noteName)}
+        onPress={() => (hasDragged ? setHasDragged(false) : onSelect(noteName))}
         style={({ pressed }) => [
           styles.note,
           { left: radius + x, top: radius + y, borderColor: applyOpacity(base, 0.33) },

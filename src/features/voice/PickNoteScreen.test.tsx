@@ -26,8 +26,8 @@ test('dragging from C across the wheel selects F♯', async () => {
 
   await performAction(() =>
     fireGestureHandler(getByGestureTestId('drag-C'), [
-      { state: State.ACTIVE, translationX: 0, translationY: 10 },
-      { state: State.ACTIVE, translationX: 0, translationY: 200 },
+      { state: State.ACTIVE, x: 24, y: 34 },
+      { state: State.ACTIVE, x: 24, y: 220 },
     ]),
   );
 
