@@ -6,10 +6,14 @@ import { sumValues } from './pitchMath';
 const HOP_SEC = 512 / 44_100;
 const HOPS_PER_FRAME = 4;
 
-const TARGET_FRAME_RATE_HZ = 44_100 / 8;
+/** At a lower rate, the fourth harmonic of the highest notes aliases into the pass band. */
+const MIN_FRAME_SAMPLE_RATE = 44_100 / 6;
 
 /** Passes the second harmonic of most notes, and removes most aliasing and hiss. */
-const LOW_PASS_HZ = 1600;
+const LOW_PASS_HZ = 1500;
+
+/** Moving the input history on every hop would take a sixth of the framer's time. */
+const HOPS_PER_INPUT_SHIFT = 32;
 
 /** The latest audio. The framer overwrites it with each hop. */
 export interface Frame {
@@ -19,8 +23,8 @@ export interface Frame {
   maxLag: number;
   /** Mean square of the frame. */
   power: number;
-  /** The last `inputHistoryLength` input samples, unfiltered. */
-  inputHistory: Float32Array;
+  /** Returns a view of the last `inputHistoryLength` input samples, unfiltered. */
+  getInputHistory: () => Float32Array;
 }
 
 /** Returns a function that takes chunks of any length and calls `onFrame` once per hop. */
@@ -29,41 +33,53 @@ export function createFramer(
   inputHistoryLength: number,
   onFrame: (frame: Frame) => void,
 ): (chunk: Float32Array) => void {
-  const factor = Math.round(inputRate / TARGET_FRAME_RATE_HZ);
+  const factor = Math.floor(inputRate / MIN_FRAME_SAMPLE_RATE);
   const sampleRate = inputRate / factor;
   const hopLength = Math.round(HOP_SEC * sampleRate);
   const maxLag = Math.ceil(sampleRate / MIN_SEARCH_HZ) + 1;
   const samples = new Float64Array(maxLag + HOPS_PER_FRAME * hopLength);
-  const inputHistory = new Float32Array(inputHistoryLength);
-  const frame: Frame = { samples, sampleRate, maxLag, power: 0, inputHistory };
-
   const hop = samples.subarray(-hopLength);
-  const inputHop = inputHistory.subarray(-hopLength * factor);
   const applyLowPass = createButterworthFilter('lowPass', LOW_PASS_HZ, sampleRate);
   const applyHighPass = createButterworthFilter('highPass', MIN_PITCH_HZ, sampleRate);
   const hopPowers: number[] = [];
   let hopCount = 0;
-  let pendingCount = 0;
+
+  const inputHopLength = hopLength * factor;
+  const input = new Float32Array(inputHistoryLength + HOPS_PER_INPUT_SHIFT * inputHopLength);
+  let writeIndex = inputHistoryLength;
+  let hopEnd = writeIndex + inputHopLength;
+
+  const getInputHistory = (): Float32Array => input.subarray(hopEnd - inputHistoryLength, hopEnd);
+  const frame: Frame = { samples, sampleRate, maxLag, power: 0, getInputHistory };
 
   function processHop(): void {
-    decimateSamples(inputHop, factor, hop);
+    samples.copyWithin(0, hopLength);
+    decimateSamples(input.subarray(hopEnd - inputHopLength, hopEnd), factor, hop);
     applyLowPass(hop);
     applyHighPass(hop);
     hopPowers[hopCount++ % HOPS_PER_FRAME] = getMeanSquare(hop);
     frame.power = sumValues(hopPowers) / HOPS_PER_FRAME;
     if (hopCount >= HOPS_PER_FRAME) onFrame(frame);
-    samples.copyWithin(0, hop.length);
-    inputHistory.copyWithin(0, inputHop.length);
+  }
+
+  function startNextHop(): void {
+    if (hopEnd === input.length) {
+      input.set(getInputHistory());
+      writeIndex = inputHistoryLength;
+    }
+    hopEnd = writeIndex + inputHopLength;
   }
 
   return (chunk) => {
     let offset = 0;
     while (offset < chunk.length) {
-      const part = chunk.subarray(offset, offset + inputHop.length - pendingCount);
-      inputHop.set(part, pendingCount);
+      const part = chunk.subarray(offset, offset + hopEnd - writeIndex);
+      input.set(part, writeIndex);
       offset += part.length;
-      pendingCount = (pendingCount + part.length) % inputHop.length;
-      if (pendingCount === 0) processHop();
+      writeIndex += part.length;
+      if (writeIndex < hopEnd) return;
+      processHop();
+      startNextHop();
     }
   };
 }

@@ -9,19 +9,19 @@ const MIN_FRAME_HZ = MIN_PITCH_HZ / RANGE_MARGIN_RATIO;
 const MAX_FRAME_HZ = MAX_PITCH_HZ * RANGE_MARGIN_RATIO;
 
 /** A voice can pass through a mains harmonic, but does not stay on it for this share of spectra. */
-const MIN_MAINS_SHARE = 0.7;
+const MIN_INTERFERENCE_SHARE = 0.7;
 
-/** Returns the ratio of the voice's fundamental to `toneHz`, or 0 if the tone is mains hum. */
+/** Returns the ratio of the voice's fundamental to `toneHz`, or 0 if the tone is interference. */
 function findFundamentalRatio(toneSpectra: readonly ToneSpectrum[], toneHz: number): number {
   const matching = toneSpectra.filter((toneSpectrum) => isSameTone(toneSpectrum.toneHz, toneHz));
-  const mainsCount = matching.filter(({ isMainsHum }) => isMainsHum).length;
-  if (mainsCount > MIN_MAINS_SHARE * matching.length) return 0;
+  const interferenceCount = matching.filter(({ isInterference }) => isInterference).length;
+  if (interferenceCount > MIN_INTERFERENCE_SHARE * matching.length) return 0;
   return 1 / findHarmonicNumber(matching.map(({ subharmonicShares }) => subharmonicShares));
 }
 
 /**
  * Returns a function that maps a tone to the voice's fundamental, as the spectra of that tone show
- * it. The function returns 0 for an unvoiced frame, mains hum and a fundamental out of range.
+ * it. The function returns 0 for an unvoiced frame, interference and a fundamental out of range.
  */
 export function createFundamentalResolver(
   toneSpectra: readonly ToneSpectrum[],

@@ -1,4 +1,5 @@
 import { createSpectrumAnalyzer } from './createSpectrumAnalyzer';
+import { isAlias } from './isAlias';
 import { findMainsHarmonicsHz, isMainsTone } from './mainsHum';
 import { convertCentsToRatio, isWithinRatio, sumValues } from './pitchMath';
 import type { Spectrum } from './spectrum';
@@ -10,6 +11,10 @@ const WINDOW_FRAME_COUNT = 6;
 /** Frames between two spectra of one tone: 0.6 s. */
 const SPECTRUM_INTERVAL = 52;
 
+/** The first spectra of a tone follow sooner, so that noise in one cannot set the live octave. */
+const INITIAL_SPECTRUM_COUNT = 4;
+const INITIAL_INTERVAL = 12;
+
 /** Wider than vibrato, and far narrower than the step between two harmonics. */
 const SAME_TONE_RATIO = convertCentsToRatio(150);
 
@@ -18,7 +23,8 @@ export interface ToneSpectrum {
   spectrum: Spectrum;
   toneHz: number;
   frameIndex: number;
-  isMainsHum: boolean;
+  /** The tone is mains hum or an alias. */
+  isInterference: boolean;
   subharmonicShares: number[];
 }
 
@@ -26,8 +32,8 @@ export interface SpectrumSampler {
   inputLength: number;
   /** Oldest first. It grows as frames are added. */
   toneSpectra: readonly ToneSpectrum[];
-  /** Call it once per frame with the last `inputLength` samples. `toneHz` is 0 if unvoiced. */
-  addFrame(toneHz: number, input: Float32Array): void;
+  /** `toneHz` is 0 for an unvoiced frame. `getInput` returns the last `inputLength` samples. */
+  addFrame(toneHz: number, getInput: () => Float32Array): void;
 }
 
 export function isSameTone(firstHz: number, secondHz: number): boolean {
@@ -40,11 +46,11 @@ export function createSpectrumSampler(sampleRate: number): SpectrumSampler {
   let heldTonesHz: number[] = [];
   let frameIndex = 0;
 
-  function hasRecentSpectrum(toneHz: number): boolean {
-    return toneSpectra.some(
-      (other) =>
-        frameIndex - other.frameIndex < SPECTRUM_INTERVAL && isSameTone(other.toneHz, toneHz),
-    );
+  function isSpectrumDue(toneHz: number): boolean {
+    const matching = toneSpectra.filter((other) => isSameTone(other.toneHz, toneHz));
+    const interval =
+      matching.length < INITIAL_SPECTRUM_COUNT ? INITIAL_INTERVAL : SPECTRUM_INTERVAL;
+    return frameIndex - (matching[matching.length - 1]?.frameIndex ?? -Infinity) >= interval;
   }
 
   function addSpectrum(toneHz: number, input: Float32Array): void {
@@ -54,7 +60,7 @@ export function createSpectrumSampler(sampleRate: number): SpectrumSampler {
       spectrum,
       toneHz,
       frameIndex,
-      isMainsHum: isMainsTone(spectrum, toneHz, mainsHarmonicsHz),
+      isInterference: isMainsTone(spectrum, toneHz, mainsHarmonicsHz) || isAlias(spectrum, toneHz),
       subharmonicShares: measureSubharmonics(spectrum, toneHz, mainsHarmonicsHz),
     });
   }
@@ -62,14 +68,14 @@ export function createSpectrumSampler(sampleRate: number): SpectrumSampler {
   return {
     inputLength: analyzer.inputLength,
     toneSpectra,
-    addFrame(toneHz, input) {
+    addFrame(toneHz, getInput) {
       frameIndex++;
       if (!isSameTone(toneHz, heldTonesHz[0] ?? toneHz)) heldTonesHz = [];
       if (toneHz > 0) heldTonesHz.push(toneHz);
       if (heldTonesHz.length < WINDOW_FRAME_COUNT) return;
       const meanToneHz = sumValues(heldTonesHz) / WINDOW_FRAME_COUNT;
       heldTonesHz = [];
-      if (!hasRecentSpectrum(meanToneHz)) addSpectrum(meanToneHz, input);
+      if (isSpectrumDue(meanToneHz)) addSpectrum(meanToneHz, getInput());
     },
   };
 }

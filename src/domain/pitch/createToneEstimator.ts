@@ -7,8 +7,8 @@ const MAX_APERIODICITY = 0.7;
 /** Frames between searches of all lags while the sound changes: one frame length, 46 ms. */
 const MIN_SEARCH_INTERVAL = 4;
 
-/** The same once two searches agree, 280 ms. A jump up an octave keeps the old period until then. */
-const MAX_SEARCH_INTERVAL = 24;
+/** The same once two searches agree, 460 ms. A jump up an octave keeps the old period until then. */
+const MAX_SEARCH_INTERVAL = 40;
 
 /** A rise of 3 dB since the last search may be a new sound over the one that is followed. */
 const ONSET_POWER_RATIO = 2;
@@ -19,7 +19,7 @@ function isVoiced(dip: Dip | undefined): dip is Dip {
 
 /**
  * Returns a function that takes consecutive frames and returns the frequency at which each repeats,
- * or 0. A search costs up to 116 lags and following a known period 3, so it seldom searches.
+ * or 0. A search costs up to 155 lags and following a known period 3, so it seldom searches.
  */
 export function createToneEstimator(): (frame: Frame) => number {
   let period: number | undefined;

@@ -12,11 +12,14 @@ const ALL_MAINS_HARMONICS_HZ = MAINS_FREQUENCIES_HZ.flatMap((mainsHz) =>
 /** Covers the grid's deviation and the error of a peak's interpolated frequency. */
 const PEAK_TOLERANCE_HZ = 1.5;
 
+/** The same for a harmonic close to the noise floor. */
+const WEAK_PEAK_TOLERANCE_HZ = 3;
+
 /** The error of the interpolated frequency without noise. */
 const MIN_PEAK_ERROR_HZ = 0.1;
 
-/** 5 cents, as a share of the frequency. The grid stays within it, and a voice does not. */
-const TONE_TOLERANCE = 0.003;
+/** 7 cents, as a share of the frequency. The grid stays within it, and a voice does not. */
+const TONE_TOLERANCE = 0.004;
 
 /**
  * Returns the frequencies of the mains harmonics in `spectrum`. Peaks at 100 and 200 Hz alone are
@@ -25,7 +28,7 @@ const TONE_TOLERANCE = 0.003;
 export function findMainsHarmonicsHz(spectrum: Spectrum): number[] {
   return MAINS_FREQUENCIES_HZ.flatMap((mainsHz) => {
     const harmonicNumbers = HARMONIC_NUMBERS.filter((harmonicNumber) =>
-      findPeak(spectrum, harmonicNumber * mainsHz, PEAK_TOLERANCE_HZ, mainsHz),
+      findPeak(spectrum, harmonicNumber * mainsHz, WEAK_PEAK_TOLERANCE_HZ, mainsHz),
     );
     if (harmonicNumbers.reduce(getGreatestCommonDivisor, 0) !== 1) return [];
     return harmonicNumbers.map((harmonicNumber) => harmonicNumber * mainsHz);

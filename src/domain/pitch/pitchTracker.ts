@@ -51,7 +51,7 @@ export function createPitchTracker(sampleRate: number): PitchTracker {
     if (isAudible) audibleFrameCount++;
     const toneHz = isAudible ? estimateToneHz(frame) : 0;
     tonesHz.push(toneHz);
-    sampler.addFrame(toneHz, frame.inputHistory);
+    sampler.addFrame(toneHz, frame.getInputHistory);
   });
 
   function getResult(): PitchResult {

@@ -1,4 +1,5 @@
-import { clampNumber } from '../math';
+import { clampNumber, createRange } from '../math';
+import { sumValues } from './pitchMath';
 
 export interface Spectrum {
   /** One value per bin of a Hann-windowed transform, from 0 Hz to the Nyquist frequency. */
@@ -10,6 +11,8 @@ export interface SpectralPeak {
   frequencyHz: number;
   power: number;
 }
+
+const MAIN_LOBE_RADIUS_BINS = 2;
 
 /** 3 dB above the noise floor. Noise reaches that at times, so callers compare several spectra. */
 const MIN_PROMINENCE = 2;
@@ -26,6 +29,20 @@ export function sumBinPowers({ powers }: Spectrum, centerBin: number, radius: nu
   let sum = 0;
   for (let bin = centerBin - radius; bin <= centerBin + radius; bin++) sum += powers[bin] ?? 0;
   return sum;
+}
+
+/** Returns the power in the main lobes of the first `harmonicCount` harmonics of `toneHz`. */
+export function sumHarmonicPowers(
+  spectrum: Spectrum,
+  toneHz: number,
+  harmonicCount: number,
+): number {
+  const spacing = toneHz / spectrum.binHz;
+  return sumValues(
+    createRange(harmonicCount).map((index) =>
+      sumBinPowers(spectrum, Math.round((index + 1) * spacing), MAIN_LOBE_RADIUS_BINS),
+    ),
+  );
 }
 
 /** Returns the power per bin halfway between `peakBin` and the partials `spacingHz` beside it. */
@@ -70,6 +87,8 @@ export function findPeak(
   if (Math.abs(frequencyHz - expectedHz) > toleranceHz) return;
 
   const power = before + at + after;
-  const isProminent = power / 3 > MIN_PROMINENCE * getNoiseFloor(spectrum, peakBin, spacingHz);
+  // The highest of n bins of noise grows with the logarithm of n.
+  const minProminence = MIN_PROMINENCE + Math.log(Math.max(1, (2 * toleranceHz) / binHz));
+  const isProminent = power / 3 > minProminence * getNoiseFloor(spectrum, peakBin, spacingHz);
   return isProminent ? { frequencyHz, power } : undefined;
 }

@@ -14,8 +14,12 @@ export interface Dip {
   aperiodicity: number;
 }
 
-/** From this lag on, the sum takes every second sample. A period of 4 samples would alias in it. */
-const MIN_STRIDED_LAG = 6;
+/**
+ * After the low-pass filter a sum needs only every third sample. That stride would meet a period
+ * of 3 or 6 samples at one phase only, so the lags up to this one take every sample.
+ */
+const MAX_SHORT_LAG = 7;
+const SUM_STRIDE = 3;
 
 /** The absolute threshold of step 4. */
 const APERIODICITY_THRESHOLD = 0.1;
@@ -23,9 +27,12 @@ const APERIODICITY_THRESHOLD = 0.1;
 /** Dips whose depths differ by less than this are equally good. */
 const EQUAL_DIP_MARGIN = 0.05;
 
-/** How much mains hum (the margin) and noise (the ratio) can favour a multiple of the period. */
-const MULTIPLE_DIP_MARGIN = 0.11;
-const MULTIPLE_DIP_RATIO = 1.1;
+/** Another tone 7 dB below the voice raises its dip to this value, and not that of a multiple. */
+const INTERFERENCE_APERIODICITY = 0.35;
+
+/** In noise, the dip of a multiple of the period can be this much deeper by chance. */
+const NOISE_DIP_MARGIN = 0.11;
+const NOISE_DIP_RATIO = 1.1;
 
 /** The relative error of a period in noise. */
 const PERIOD_TOLERANCE = 0.04;
@@ -36,13 +43,13 @@ const MAX_PERIOD_CHANGE = 0.06;
 /** Step 2, equation 6, divided by the number of terms. */
 function getDifference({ samples, maxLag }: Frame, lag: number): number {
   const { length } = samples;
-  const stride = lag < MIN_STRIDED_LAG ? 1 : 2;
+  const stride = lag <= MAX_SHORT_LAG ? 1 : SUM_STRIDE;
   let sum = 0;
   for (let index = maxLag; index < length; index += stride) {
     const difference = samples[index]! - samples[index - lag]!;
     sum += difference * difference;
   }
-  return (sum * stride) / (length - maxLag);
+  return sum / Math.ceil((length - maxLag) / stride);
 }
 
 /**
@@ -98,7 +105,10 @@ export function searchPeriod(frame: Frame): Dip | undefined {
   const minAperiodicity = Math.min(...dips.map((dip) => dip.aperiodicity));
   const deepest = dips.find((dip) => dip.aperiodicity <= minAperiodicity + EQUAL_DIP_MARGIN);
   if (!deepest) return;
-  const maxAperiodicity = Math.max(0, minAperiodicity) * MULTIPLE_DIP_RATIO + MULTIPLE_DIP_MARGIN;
+  const maxAperiodicity = Math.max(
+    INTERFERENCE_APERIODICITY,
+    minAperiodicity * NOISE_DIP_RATIO + NOISE_DIP_MARGIN,
+  );
   return dips.find(
     (dip) => dip.aperiodicity <= maxAperiodicity && isMultiple(deepest.period, dip.period),
   );
