@@ -2,6 +2,9 @@ import type { Random } from './createRandom';
 import type { SynthesisGain, SynthesisNode } from './SynthesisContext';
 import type { Samples } from './wavetable';
 
+/** A cue that JavaScript reaches later than this is skipped, so that a stall causes no burst. */
+export const MAX_CUE_DELAY_SEC = 0.5;
+
 /** The context times between which a sound plays. Session time is 0 at `startTime`. */
 export interface Timeline {
   startTime: number;

@@ -1,7 +1,7 @@
 import { createRange } from '../domain/math';
 import type { SynthesisContext, SynthesisParam } from './SynthesisContext';
 
-/** Exceeds an output buffer, so that the audio thread receives an event before it is due. */
+/** The audio thread can advance while an event is on its way, and a late event would jump. */
 const SCHEDULING_LATENCY_SEC = 0.04;
 const GLIDE_SEC = 0.25;
 /** Leaves 72 dB less than the change to be made in a step when the glide ends. */

@@ -7,7 +7,7 @@ export const END_FADE_SEC = 5;
 
 const DECLINE_DB = -12;
 /** Keeps the last strike apart from the end bell and the fade. */
-const FINAL_CALM_SEC = 10;
+const END_CLEARANCE_SEC = 10;
 
 function getDeclineStartSec(durationSec: number): number {
   return (durationSec * 2) / 3;
@@ -15,7 +15,7 @@ function getDeclineStartSec(durationSec: number): number {
 
 /** Returns the session time from which no bowl or gong is struck. */
 export function getStrikeEndSec(durationSec: number, hasDecline: boolean): number {
-  return hasDecline ? getDeclineStartSec(durationSec) : durationSec - FINAL_CALM_SEC;
+  return hasDecline ? getDeclineStartSec(durationSec) : durationSec - END_CLEARANCE_SEC;
 }
 
 /** Returns the gain of everything except the bells, from the start to the end of the fade. */

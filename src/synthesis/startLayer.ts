@@ -1,7 +1,7 @@
 import { createRange } from '../domain/math';
 import { getEarliestTime, glideToValue, repeatPeriod } from './automation';
 import type { Random } from './createRandom';
-import type { LayerGraph, Modulation, Timeline } from './LayerGraph';
+import { type LayerGraph, MAX_CUE_DELAY_SEC, type Modulation, type Timeline } from './LayerGraph';
 import type {
   SynthesisContext,
   SynthesisGain,
@@ -9,9 +9,6 @@ import type {
   SynthesisSource,
 } from './SynthesisContext';
 import type { Samples } from './wavetable';
-
-/** A cue that JavaScript reaches later than this is skipped, so that a stall causes no burst. */
-const MAX_CUE_DELAY_SEC = 0.5;
 
 export interface LayerOptions {
   timeline: Timeline;
@@ -48,8 +45,8 @@ export function startLayer(context: SynthesisContext, options: LayerOptions): Pl
     return Math.max(startTime, getEarliestTime(context));
   }
 
-  function addGain(destination: SynthesisNode, gain = 0): SynthesisGain {
-    const node = context.createGain({ channelCount: 2, gain });
+  function addGain(destination: SynthesisNode): SynthesisGain {
+    const node = context.createGain({ channelCount: 2, gain: 0 });
     node.connect(destination);
     gains.push(node);
     return node;
@@ -58,12 +55,13 @@ export function startLayer(context: SynthesisContext, options: LayerOptions): Pl
   // One curve covers the whole timeline: it cannot drift, and it needs no further JavaScript.
   function addModulatedGain(destination: SynthesisNode, modulation: Modulation): SynthesisGain {
     const { periodSec, pointsPerPeriod, getGain } = modulation;
+    // Creation enqueues an event at the current time, which must not fall inside the curve.
+    const node = addGain(destination);
     const time = getNodeStartTime();
     const period = createRange(pointsPerPeriod).map((index) =>
       getGain(time - startTime + (index * periodSec) / pointsPerPeriod),
     );
     const periodCount = Math.max(1, Math.ceil((stopTime - time) / periodSec));
-    const node = addGain(destination, period[0]);
     node.gain.setValueCurveAtTime(repeatPeriod(period, periodCount), time, periodCount * periodSec);
     return node;
   }

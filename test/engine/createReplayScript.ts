@@ -1,6 +1,6 @@
 import type { NodeCall, Recording } from '../audio/Recording';
 
-export const RENDER_QUANTUM_FRAME_COUNT = 128;
+const RENDER_QUANTUM_FRAME_COUNT = 128;
 
 /** A command's name, then its arguments in the order in which harness/replay.cpp reads them. */
 export type Command = [string, ...(number | string | Float32Array)[]];
@@ -51,7 +51,7 @@ function encodeCommand([name, ...values]: Command): Buffer[] {
 }
 
 /** Rounds a time down to the start of its render quantum, where the engine applies calls. */
-export function getQuantumFrame(timeSec: number, sampleRate: number) {
+function getQuantumFrame(timeSec: number, sampleRate: number) {
   const quantumIndex = Math.floor(Math.round(timeSec * sampleRate) / RENDER_QUANTUM_FRAME_COUNT);
   return quantumIndex * RENDER_QUANTUM_FRAME_COUNT;
 }

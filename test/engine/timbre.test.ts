@@ -11,7 +11,6 @@ import { getProgramSound, HIGHEST_NOTE, LOWEST_NOTE } from '../audio/sounds';
 import type { StereoAudio } from '../audio/StereoAudio';
 import { renderOnNativeEngine } from './nativeEngine';
 
-/** The seventh harmonic is the lowest one above the first that no harmony shares. */
 const CLOSED_HUM = [1, 0.5, 0.1, 0.03, 0.01, 0.005, 0.002];
 const NASAL_HUM = [1, 0.15, 0.3, 0.2, 0.2, 0.15, 0.15];
 
@@ -31,6 +30,7 @@ describe.each([LOWEST_NOTE, HIGHEST_NOTE])('two hums on $noteName$octave', (note
     });
 
     test('give sessions with different spectra', () => {
+      // The seventh harmonic is the lowest overtone that no harmony shares.
       const getHarmonicDb = ({ left, sampleRate }: StereoAudio) =>
         convertGainToDecibels(
           getToneAmplitude(left.subarray(0, sampleRate * 4), sampleRate, 7 * sound.baseHz),

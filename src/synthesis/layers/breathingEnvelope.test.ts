@@ -27,7 +27,7 @@ test('full lungs are 4 to 6 dB louder than empty ones', async () => {
   expect(fullDb - emptyDb).toBeLessThan(6);
 });
 
-test('the level stays put during a hold', async () => {
+test('the level is constant during a hold', async () => {
   const [startDb = 0, endDb] = await measureLevelsDb(
     { inhale: 4, hold1: 4, exhale: 4, hold2: 4 },
     [4.1, 7.9],

@@ -66,7 +66,7 @@ function renderWidth(graph: LayerGraph, baseHz: number, voice: DroneVoice): Samp
   return [samples, scaleSamples(samples, -1)];
 }
 
-/** Adds sustained voices, each of which swells and recedes on its own period at unchanged power. */
+/** Adds sustained voices, each of which swells and recedes on its own period. */
 export function addDrone(graph: LayerGraph, destination: SynthesisNode, drone: DroneOptions): void {
   const { baseHz, voices, isStereo, phaseOffsetRad } = drone;
   const firstPeriodSec = SHORTEST_DRIFT_PERIOD_SEC * graph.random(1, DRIFT_PERIOD_FACTOR);

@@ -41,7 +41,7 @@ describe.each(Object.entries(LAYERS))('the %s layer', (_, buildGraph) => {
     expect(getStereoPeak(sliceAudio(await renderLayer(1), 0, LAYER_START_SEC - 0.001))).toBe(0);
   });
 
-  test('starts at the target loudness, give or take its drift or decay', async () => {
+  test('starts within 4 LU of the target loudness', async () => {
     const audio = sliceAudio(await renderLayer(1), LAYER_START_SEC);
 
     expect(Math.abs(measureLoudness(audio) + 20.5)).toBeLessThan(4);

@@ -1,4 +1,4 @@
-import type { LayerGraph } from '../LayerGraph';
+import { type LayerGraph, MAX_CUE_DELAY_SEC } from '../LayerGraph';
 import { getNormalizingGain, type TonePartial } from '../loudness';
 import type { SynthesisParam } from '../SynthesisContext';
 import { renderWavetable, type Samples, scaleSamples } from '../wavetable';
@@ -22,7 +22,7 @@ export interface ResonatorOptions {
   groups: readonly PartialGroup[];
   /** Each partial is split into a pair whose distance is drawn from this range. */
   beatRangeHz: readonly [number, number];
-  /** From -1 (left) to 1 (right). */
+  /** From -0.5 (left) to 0.5 (right). */
   pan: number;
   /** In ascending order of time. */
   strikes: readonly Strike[];
@@ -32,7 +32,8 @@ const TUNING_TOLERANCE_HZ = 0.1;
 /** Amplitude of a pair's upper tone relative to its lower one. The beat is then 8 dB deep. */
 const UPPER_TONE_GAIN = 0.43;
 /** A pair's tones lean to opposite sides, so that its beat also moves between the ears. */
-const PAIR_PAN_OFFSET = 0.15;
+const LOWER_TONE_PAN = -0.15;
+const UPPER_TONE_PAN = 0.45;
 const ATTACK_TIME_CONSTANT_COUNT = 4;
 const TIME_CONSTANTS_PER_60_DB = Math.log(1000);
 /** The envelope is cut to 0 after this many decay times, at -75 dB, before it turns subnormal. */
@@ -86,11 +87,11 @@ export function addResonator(graph: LayerGraph, options: ResonatorOptions): void
       const upperAmplitude = lowerAmplitude * UPPER_TONE_GAIN;
       graph.addLoop(
         envelope,
-        renderPannedSine(graph, lowerHz, lowerAmplitude, pan - PAIR_PAN_OFFSET),
+        renderPannedSine(graph, lowerHz, lowerAmplitude, pan + LOWER_TONE_PAN),
       );
       graph.addLoop(
         envelope,
-        renderPannedSine(graph, upperHz, upperAmplitude, pan + 3 * PAIR_PAN_OFFSET),
+        renderPannedSine(graph, upperHz, upperAmplitude, pan + UPPER_TONE_PAN),
       );
     }
     return { group, param: envelope.gain };
@@ -101,7 +102,8 @@ export function addResonator(graph: LayerGraph, options: ResonatorOptions): void
     graph.addCue(sessionSec, (time) => {
       for (const { group, param } of envelopes) {
         scheduleStrike(param, group, time, velocity);
-        if (getRingSec(group) + 1 < gapSec) param.setValueAtTime(0, time + getRingSec(group));
+        const endsBeforeNextStrike = getRingSec(group) + MAX_CUE_DELAY_SEC < gapSec;
+        if (endsBeforeNextStrike) param.setValueAtTime(0, time + getRingSec(group));
       }
     });
   });

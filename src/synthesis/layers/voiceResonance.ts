@@ -44,8 +44,8 @@ export function getHumPartials(
     const amplitude = harmonicAmplitudes
       ? (harmonicAmplitudes[index] ?? 0)
       : getOoAmplitude(baseHz, harmonic);
-    const limitedAmplitude = clampNumber(amplitude, 0.3 / harmonic ** 3, 3 / harmonic ** 1.5);
-    return { ratio: harmonic, amplitude: limitedAmplitude };
+    const [minAmplitude, maxAmplitude] = [0.3 / harmonic ** 3, 3 / harmonic ** 1.5];
+    return { ratio: harmonic, amplitude: clampNumber(amplitude, minAmplitude, maxAmplitude) };
   });
 }
 

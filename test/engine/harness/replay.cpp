@@ -7,6 +7,7 @@
 #include <chrono>
 #include <cstdio>
 #include <ctime>
+#include <fstream>
 #include <iomanip>
 #include <iostream>
 #include <map>
@@ -32,16 +33,24 @@ void readSamples(float *samples, size_t count) {
   std::cin.ignore(1).read(reinterpret_cast<char *>(samples), count * sizeof(float));
 }
 
-void printUsage() {
+long getPeakMemoryBytes() {
+#ifdef __APPLE__
   rusage usage{};
   getrusage(RUSAGE_SELF, &usage);
-#ifdef __APPLE__
-  long peakMemoryBytes = usage.ru_maxrss;
+  return usage.ru_maxrss;
 #else
-  long peakMemoryBytes = usage.ru_maxrss * 1024;
+  // On Linux, ru_maxrss includes the parent process from before exec.
+  std::ifstream status("/proc/self/status");
+  for (std::string word; status >> word && word != "VmHWM:";) continue;
+  long kilobytes = 0;
+  status >> kilobytes;
+  return kilobytes * 1024;
 #endif
+}
+
+void printUsage() {
   std::fprintf(stderr, "{\"cpuMs\":%f,\"peakMemoryBytes\":%ld}\n",
-               1000.0 * std::clock() / CLOCKS_PER_SEC, peakMemoryBytes);
+               1000.0 * std::clock() / CLOCKS_PER_SEC, getPeakMemoryBytes());
 }
 
 void printDuration(const std::string &path) {
