@@ -22,7 +22,7 @@ export function createNoise({
   const length = Math.round(durationSec * sampleRate);
   if (color === 'white') return setLevel(new Float32Array(length).map(getRandom), levelDb);
 
-  const bands = BAND_CUTOFFS_HZ[color].map((cutoffHz) => {
+  const bands = BAND_CUTOFFS_HZ[color].map((cutoffHz): Float32Array => {
     const feedback = Math.exp((-2 * Math.PI * cutoffHz) / sampleRate);
     const gain = Math.sqrt(1 - feedback ** 2);
     let output = 0;

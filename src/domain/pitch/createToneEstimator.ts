@@ -1,5 +1,5 @@
 import type { Frame } from './createFramer';
-import { type Dip, isSamePeriod, refinePeriod, searchPeriod } from './yin';
+import { type CycleDip, isSamePeriod, refinePeriod, searchPeriod } from './yin';
 
 /** Reached by a tone with about half the power of the noise in its band. */
 const MAX_APERIODICITY = 0.7;
@@ -13,8 +13,12 @@ const MAX_SEARCH_INTERVAL = 40;
 /** A rise of 3 dB since the last search may be a new sound over the one that is followed. */
 const ONSET_POWER_RATIO = 2;
 
-function isVoiced(dip: Dip | undefined): dip is Dip {
+function isVoiced(dip: CycleDip | undefined): dip is CycleDip {
   return dip !== undefined && dip.aperiodicity <= MAX_APERIODICITY;
+}
+
+function getCycleLength(dip: CycleDip): number {
+  return dip.period / dip.cycleCount;
 }
 
 /**
@@ -22,13 +26,13 @@ function isVoiced(dip: Dip | undefined): dip is Dip {
  * or 0. A search costs up to 155 lags and following a known period 3, so it seldom searches.
  */
 export function createToneEstimator(): (frame: Frame) => number {
-  let period: number | undefined;
+  let lastVoicedDip: CycleDip | undefined;
   let isConfirmed = false;
   let framesSinceSearch = Infinity;
   let powerAtSearch = 0;
 
   return (frame) => {
-    let dip = period === undefined ? undefined : refinePeriod(frame, period);
+    let dip = lastVoicedDip && refinePeriod(frame, lastVoicedDip);
     const isSettled =
       isConfirmed && isVoiced(dip) && frame.power < ONSET_POWER_RATIO * powerAtSearch;
     framesSinceSearch++;
@@ -36,12 +40,14 @@ export function createToneEstimator(): (frame: Frame) => number {
       const followedDip = dip;
       dip = searchPeriod(frame);
       isConfirmed =
-        isVoiced(followedDip) && isVoiced(dip) && isSamePeriod(followedDip.period, dip.period);
+        isVoiced(followedDip) &&
+        isVoiced(dip) &&
+        isSamePeriod(getCycleLength(followedDip), getCycleLength(dip));
       framesSinceSearch = 0;
       powerAtSearch = frame.power;
     }
     if (!isVoiced(dip)) return 0;
-    period = dip.period;
-    return frame.sampleRate / period;
+    lastVoicedDip = dip;
+    return frame.sampleRate / getCycleLength(dip);
   };
 }

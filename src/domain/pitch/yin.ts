@@ -14,6 +14,11 @@ export interface Dip {
   aperiodicity: number;
 }
 
+/** A dip whose period holds one or more cycles of the tone. */
+export interface CycleDip extends Dip {
+  cycleCount: number;
+}
+
 /**
  * After the low-pass filter a sum needs only every third sample. That stride would meet a period
  * of 3 or 6 samples at one phase only, so the lags up to this one take every sample.
@@ -97,10 +102,10 @@ export function isSamePeriod(first: number, second: number): boolean {
 }
 
 /**
- * Searches all lags. In doubt it returns the shorter period, because the spectrum can undo that
- * error (subharmonics.ts) and not the opposite one.
+ * Searches all lags and returns the deepest dip, whose period is the most exact. In doubt it counts
+ * more cycles, because the spectrum can undo that error (subharmonics.ts) and not the opposite one.
  */
-export function searchPeriod(frame: Frame): Dip | undefined {
+export function searchPeriod(frame: Frame): CycleDip | undefined {
   const dips = findDips(frame);
   const minAperiodicity = Math.min(...dips.map((dip) => dip.aperiodicity));
   const deepest = dips.find((dip) => dip.aperiodicity <= minAperiodicity + EQUAL_DIP_MARGIN);
@@ -109,24 +114,25 @@ export function searchPeriod(frame: Frame): Dip | undefined {
     INTERFERENCE_APERIODICITY,
     minAperiodicity * NOISE_DIP_RATIO + NOISE_DIP_MARGIN,
   );
-  return dips.find(
+  const shortest = dips.find(
     (dip) => dip.aperiodicity <= maxAperiodicity && isMultiple(deepest.period, dip.period),
   );
+  return { ...deepest, cycleCount: Math.round(deepest.period / (shortest ?? deepest).period) };
 }
 
-/** The restricted search of step 6: descends from `previousPeriod` to the nearest dip. */
-export function refinePeriod(frame: Frame, previousPeriod: number): Dip | undefined {
+/** The restricted search of step 6: descends from `previous` to the nearest dip. */
+export function refinePeriod(frame: Frame, previous: CycleDip): CycleDip | undefined {
   // The value that the cumulative mean of step 3 approaches.
   const mean = 2 * frame.power;
-  const maxChange = 1 + MAX_PERIOD_CHANGE * previousPeriod;
-  let lag = Math.round(previousPeriod);
+  const maxChange = 1 + MAX_PERIOD_CHANGE * previous.period;
+  let lag = Math.round(previous.period);
   let before = getDifference(frame, lag - 1);
   let at = getDifference(frame, lag);
   let after = getDifference(frame, lag + 1);
   while (at >= before || at > after) {
     const isDescendingLeft = before <= after;
     lag += isDescendingLeft ? -1 : 1;
-    if (Math.abs(lag - previousPeriod) > maxChange || lag < 2 || lag >= frame.maxLag) return;
+    if (Math.abs(lag - previous.period) > maxChange || lag < 2 || lag >= frame.maxLag) return;
     if (isDescendingLeft) {
       after = at;
       at = before;
@@ -137,5 +143,6 @@ export function refinePeriod(frame: Frame, previousPeriod: number): Dip | undefi
       after = getDifference(frame, lag + 1);
     }
   }
-  return interpolateDip(lag, before / mean, at / mean, after / mean);
+  const { period, aperiodicity } = interpolateDip(lag, before / mean, at / mean, after / mean);
+  return { period, aperiodicity, cycleCount: previous.cycleCount };
 }
