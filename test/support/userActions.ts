@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
 
 import { flushPromises } from './flushPromises';
 
@@ -27,7 +28,7 @@ function pressByRole(role: string, name: Name) {
 export const pressButton = (name: Name) => pressByRole('button', name);
 export const selectRadio = (name: Name) => pressByRole('radio', name);
 export const toggleSwitch = (name: Name) => pressByRole('switch', name);
-export const openTab = (name: Name) => pressByRole('tab', name);
+export const openTab = (name: Name) => pressByRole(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 /** Presses twice before React renders. */
 export function doubleTapButton(name: Name) {

@@ -2,7 +2,9 @@ import type { SequenceKey } from '../../../src/domain/sequences';
 import type { Scene, SceneDriver } from '../Scene';
 
 function openSetup({ t, pressButton }: SceneDriver, sequenceKey: SequenceKey): Promise<void> {
-  return pressButton(new RegExp(`^${t(`sequences.items.${sequenceKey}.name`)},`));
+  // An accessible name has plain spaces where the Polish text has non-breaking ones.
+  const name = t(`sequences.items.${sequenceKey}.name`).replace(/\s/g, ' ');
+  return pressButton(new RegExp(`^${name},`));
 }
 
 async function playSequence(

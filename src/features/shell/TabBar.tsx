@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -18,6 +18,9 @@ export const TABS = [
   { name: 'settings', icon: Settings },
 ] as const;
 
+/** iOS has no trait for `tab`, so VoiceOver would not announce one as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const selectedName = state.routes[state.index]?.name;
@@ -29,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Pressable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`common.tabs.${name}`)}
               aria-selected={name === selectedName}
               onPress={() => navigation.navigate(name)}

@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../PaletteContext';
 import { colors, sizes } from '../tokens';
@@ -8,6 +8,9 @@ import { getAdjustableProps, type AdjustableProps } from './adjustable';
 
 /** A screen reader crosses any range in about this many swipes. */
 const SWIPE_COUNT = 20;
+
+/** On iOS only the thumb can be dragged, so it has to be large enough to grab. */
+const THUMB_SIZE = Platform.OS === 'ios' ? 28 : 20;
 
 export interface SliderProps extends AdjustableProps {
   /** Receives the final value of a drag or a screen reader adjustment. */
@@ -41,7 +44,7 @@ export function Slider(props: SliderProps): ReactElement {
           minimumTrackTintColor={highlight}
           maximumTrackTintColor={colors.track}
           thumbTintColor={colors.thumb}
-          thumbSize={20}
+          thumbSize={THUMB_SIZE}
           onSlidingStart={() => setDragStartValue(value)}
           onValueChange={onChange}
           onSlidingComplete={commitValue}

@@ -1,4 +1,4 @@
-import { use, type ReactElement } from 'react';
+import { use, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FontScaleContext } from '../FontScaleContext';
@@ -8,6 +8,7 @@ import { colors, radii, sizes, spacing } from '../tokens';
 import { getTextStyle } from '../typography';
 
 interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   error: string | null;
 }

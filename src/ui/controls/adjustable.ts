@@ -1,4 +1,4 @@
-import type { AccessibilityProps } from 'react-native';
+import { Platform, type AccessibilityProps } from 'react-native';
 
 import { clampNumber } from '../../domain/math';
 
@@ -17,6 +17,10 @@ export interface AdjustableProps {
   range: ValueRange;
   onChange: (value: number) => void;
 }
+
+/** Android needs these declared. iOS does not, and would read their English names aloud. */
+const ADJUST_ACTIONS =
+  Platform.OS === 'android' ? [{ name: 'increment' }, { name: 'decrement' }] : undefined;
 
 /** Returns `value` moved by `stepCount` steps and limited to `range`. */
 export function stepValue(value: number, stepCount: number, range: ValueRange): number {
@@ -37,7 +41,7 @@ export function getAdjustableProps(
     'aria-valuemax': Math.ceil(range.max),
     'aria-valuenow': Math.round(value),
     'aria-valuetext': valueText ?? String(value),
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    accessibilityActions: ADJUST_ACTIONS,
     onAccessibilityAction: ({ nativeEvent }) => {
       const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
       onChange(stepValue(value, direction * stepsPerSwipe, range));

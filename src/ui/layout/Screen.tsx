@@ -53,6 +53,8 @@ export function Screen({
             contentContainerStyle={screenStyles.content}
             alwaysBounceVertical={false}
             indicatorStyle="white"
+            // Touches in a Sheet pass through here, and would otherwise only close the keyboard.
+            keyboardShouldPersistTaps="handled"
           >
             {children}
             {isFooterScrolling && footer}

@@ -11,6 +11,8 @@ interface SheetProps {
   title: string;
   /** Called for the system Back action and for a tap outside the sheet. */
   onClose: () => void;
+  /** Called once the sheet's window can take the keyboard. */
+  onShow?: () => void;
   children: ReactNode;
 }
 
@@ -18,7 +20,7 @@ interface SheetProps {
  * A bottom sheet that stays above the keyboard. iOS cannot present a sheet while another one is
  * closing, so a flow of several steps changes the content of one Sheet.
  */
-export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ isVisible, title, onClose, onShow, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -30,6 +32,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <Pressable

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { PresetNameForm } from './PresetNameForm';
@@ -14,6 +15,7 @@ interface NewPresetSheetProps {
 export function NewPresetSheet({ isVisible, onSave, onClose }: NewPresetSheetProps): ReactElement {
   const { t } = useTranslation();
   const [name, setName] = useState('');
+  const inputRef = useRef<TextInput>(null);
 
   async function savePreset(validName: string): Promise<void> {
     await onSave(validName);
@@ -22,8 +24,19 @@ export function NewPresetSheet({ isVisible, onSave, onClose }: NewPresetSheetPro
   }
 
   return (
-    <Sheet isVisible={isVisible} title={t('custom.presets.saveTitle')} onClose={onClose}>
-      <PresetNameForm name={name} onChangeName={setName} onSave={savePreset} onCancel={onClose} />
+    <Sheet
+      isVisible={isVisible}
+      title={t('custom.presets.saveTitle')}
+      onClose={onClose}
+      onShow={() => inputRef.current?.focus()}
+    >
+      <PresetNameForm
+        inputRef={inputRef}
+        name={name}
+        onChangeName={setName}
+        onSave={savePreset}
+        onCancel={onClose}
+      />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { MAX_PRESET_NAME_LENGTH, presetNameSchema } from '../../../domain/presets';
 import { useAsyncAction } from '../../../state/useAsyncAction';
@@ -8,6 +9,8 @@ import { ButtonRow } from '../../../ui/controls/ButtonRow';
 import { TextField } from '../../../ui/controls/TextField';
 
 interface PresetNameFormProps {
+  /** With a ref the caller focuses the field; otherwise it takes the focus when it mounts. */
+  inputRef?: Ref<TextInput>;
   name: string;
   onChangeName: (name: string) => void;
   /** Receives the validated name. A rejection is shown beside the field, which keeps its text. */
@@ -16,6 +19,7 @@ interface PresetNameFormProps {
 }
 
 export function PresetNameForm({
+  inputRef,
   name,
   onChangeName,
   onSave,
@@ -44,7 +48,8 @@ export function PresetNameForm({
         placeholder={t('custom.presets.namePlaceholder')}
         value={name}
         error={error}
-        autoFocus
+        ref={inputRef}
+        autoFocus={!inputRef}
         returnKeyType="done"
         submitBehavior="submit"
         onChangeText={changeName}

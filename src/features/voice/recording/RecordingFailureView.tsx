@@ -42,14 +42,25 @@ function RecoveryButtons({ failure, onRetry }: RecordingFailureViewProps): React
     () => showToast(t('voice.settingsUnavailable')),
   );
 
-  if (failure === 'blocked')
-    return <Button label={t('voice.openSettings')} onPress={openSettings} />;
-  if (failure !== 'denied')
-    return <Button label={t('common.retry')} icon={RotateCcw} onPress={onRetry} />;
+  if (failure === 'denied') {
+    return (
+      <>
+        <Button label={t('voice.openSettings')} variant="text" onPress={openSettings} />
+        <Button label={t('voice.allowMicrophone')} onPress={onRetry} />
+      </>
+    );
+  }
+  // Android also reports a dismissed first prompt as blocked, although it would ask again.
+  const isBlocked = failure === 'blocked';
   return (
     <>
-      <Button label={t('voice.openSettings')} variant="text" onPress={openSettings} />
-      <Button label={t('voice.allowMicrophone')} onPress={onRetry} />
+      <Button
+        label={t('common.retry')}
+        icon={RotateCcw}
+        variant={isBlocked ? 'text' : 'primary'}
+        onPress={onRetry}
+      />
+      {isBlocked && <Button label={t('voice.openSettings')} onPress={openSettings} />}
     </>
   );
 }
