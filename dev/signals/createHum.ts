@@ -1,4 +1,4 @@
-import { createRandom } from './createRandom';
+import { createRandom, type Random } from '../../src/synthesis/createRandom';
 
 export interface HumOptions {
   frequencyHz: number;
@@ -60,7 +60,7 @@ const FADE_SEC = 0.02;
 /** Returns a mono hum. Without options for irregularities it is exactly periodic. */
 export function createHum(options: HumOptions): Float32Array {
   const hum = { ...DEFAULT_OPTIONS, ...options };
-  const getRandom = createRandom(hum.seed);
+  const getRandom = createRandom(hum.seed, 'hum');
   const samples = new Float32Array(Math.round(hum.durationSec * hum.sampleRate));
   const breathLength = hum.breathSec * hum.sampleRate;
   const gapLength = hum.breathGapSec * hum.sampleRate;
@@ -75,18 +75,18 @@ function writeBreath(
   output: Float32Array,
   startSec: number,
   hum: Required<HumOptions>,
-  getRandom: () => number,
+  getRandom: Random,
 ): void {
   const { sampleRate } = hum;
   const amplitudes = hum.harmonicAmplitudes.filter(
     (_, index) => (index + 1) * hum.frequencyHz < 0.45 * sampleRate,
   );
   const gain = (10 ** (hum.levelDb / 20) * Math.SQRT2) / Math.hypot(...amplitudes);
-  const driftCents = hum.driftCents * getRandom();
+  const driftCents = hum.driftCents * getRandom(-1, 1);
   const getPhaseStep = (timeSec: number): number => {
     const cents =
       driftCents +
-      hum.jitterCents * getRandom() +
+      hum.jitterCents * getRandom(-1, 1) +
       hum.vibratoCents * Math.sin(2 * Math.PI * hum.vibratoHz * timeSec) -
       hum.onsetSlideCents * Math.exp(-timeSec / ONSET_TIME_CONSTANT_SEC) +
       hum.glideCents * ((startSec + timeSec) / hum.durationSec - 0.5);

@@ -1,4 +1,4 @@
-import { createRandom } from './createRandom';
+import { createRandom } from '../../src/synthesis/createRandom';
 
 export interface NoiseOptions {
   color: 'white' | 'pink' | 'brown';
@@ -18,15 +18,21 @@ export function createNoise({
   sampleRate = 44_100,
   seed = 1,
 }: NoiseOptions): Float32Array {
-  const getRandom = createRandom(seed);
+  const getRandom = createRandom(seed, 'noise');
   const length = Math.round(durationSec * sampleRate);
-  if (color === 'white') return setLevel(new Float32Array(length).map(getRandom), levelDb);
+  if (color === 'white')
+    return setLevel(
+      new Float32Array(length).map(() => getRandom(-1, 1)),
+      levelDb,
+    );
 
   const bands = BAND_CUTOFFS_HZ[color].map((cutoffHz): Float32Array => {
     const feedback = Math.exp((-2 * Math.PI * cutoffHz) / sampleRate);
     const gain = Math.sqrt(1 - feedback ** 2);
     let output = 0;
-    return new Float32Array(length).map(() => (output = feedback * output + gain * getRandom()));
+    return new Float32Array(length).map(
+      () => (output = feedback * output + gain * getRandom(-1, 1)),
+    );
   });
   return setLevel(bands.reduce(mixSignals), levelDb);
 }
