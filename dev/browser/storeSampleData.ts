@@ -100,18 +100,18 @@ export async function storeSampleData(
   if (data === 'empty') return;
 
   const names = NAMES[language ?? 'en'];
-  await saveVoiceNote(database, VOICE_NOTE);
   await createPreset(database, names.secondPreset, {
     ...DEFAULT_CUSTOM_SETTINGS,
     mood: 'uplifting',
     breath: { inhale: 4, hold1: 0, exhale: 4, hold2: 0 },
   });
+  await saveVoiceNote(database, VOICE_NOTE);
+  await storeSessions(database);
   await createPreset(database, names.firstPreset, {
     ...DEFAULT_CUSTOM_SETTINGS,
     mood: 'deep',
     noise: 'brown',
   });
-  await storeSessions(database);
   await updateEntitlement(database, {
     freeCustomUsed: data === 'noFreeSessions' ? 3 : 1,
     plusOwned: data === 'plus',

@@ -49,3 +49,7 @@ test.each(['<b>&amp;</b>', '{{limit}}', '$t(common.save)', "$& $'"])(
     expect(createI18n('en').t('custom.presets.options', { name })).toBe(`Options for ${name}`);
   },
 );
+
+test('a single-letter Polish word stays on the line of the next word', () => {
+  expect(createI18n('pl').t('sequences.items.sleep.name')).toBe('Sen i\u00a0regeneracja');
+});

@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '../domain/settings';
+import { bindShortWords } from './bindShortWords';
 import { messages as englishMessages } from './en/messages';
 import { messages as polishMessages } from './pl/messages';
 
@@ -18,7 +19,10 @@ export function createI18n(language: Language): i18n {
   void instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: englishMessages }, pl: { translation: polishMessages } },
+    resources: {
+      en: { translation: englishMessages },
+      pl: { translation: bindShortWords(polishMessages) },
+    },
     initAsync: false,
     // Messages are rendered as native text, never as markup.
     interpolation: { escapeValue: false },

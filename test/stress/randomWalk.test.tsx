@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createHum } from '../../dev/signals/createHum';
-import { createRandom } from '../../dev/signals/createRandom';
+import { createRandom } from '../../src/synthesis/createRandom';
 import { fillEveryTable } from '../fixtures/sampleRecords';
 import { RECORDING_SEC } from '../support/flows';
 import { renderApp, type RenderedApp } from '../support/renderApp';
@@ -42,8 +42,8 @@ test.each([1, 2, 3, 4])(
   async (seed) => {
     silenceWarnings();
     const errorSpy = jest.spyOn(console, 'error').mockClear();
-    const getSignedRandom = createRandom(seed);
-    const getRandom = () => (getSignedRandom() + 1) / 2;
+    const getRandomBetween = createRandom(seed, 'walk');
+    const getRandom = () => getRandomBetween(0, 1);
     const pickItem = <Item,>(items: Item[]) =>
       items[Math.floor(getRandom() * items.length)] as Item;
     const app = await renderApp({

@@ -68,7 +68,12 @@ export const custom: Translation<typeof source> = {
   breathing: {
     title: 'Oddech',
     cycle: 'Jeden oddech trwa {{value, number}} s',
-    phases: { inhale: 'Wdech', hold1: 'Zatrzymanie', exhale: 'Wydech', hold2: 'Przerwa' },
+    phases: {
+      inhale: 'Wdech',
+      hold1: 'Pauza po wdechu',
+      exhale: 'Wydech',
+      hold2: 'Pauza po wydechu',
+    },
     off: 'Gdy wdech lub wydech trwa 0 s, prowadzenie oddechu i wibracje są wyłączone.',
   },
   presets: {
@@ -80,7 +85,7 @@ export const custom: Translation<typeof source> = {
     edit: 'Edytuj',
     rename: 'Zmień nazwę',
     name: 'Nazwa',
-    namePlaceholder: 'Spokojny wieczór',
+    namePlaceholder: 'Na wieczór',
     saveTitle: 'Zapisz zestaw',
     renameTitle: 'Zmień nazwę zestawu',
     editing: 'Edytujesz „{{name}}”',

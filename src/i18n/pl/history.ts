@@ -15,7 +15,7 @@ export const history: Translation<typeof source> = {
   loading: 'Wczytywanie sesji',
   empty: {
     title: 'Nie masz jeszcze sesji',
-    message: 'Rozpocznij sesję, a\u00a0zobaczysz ją tutaj razem z\u00a0podsumowaniem tygodnia.',
+    message: 'Rozpocznij sesję, a zobaczysz ją tutaj razem z podsumowaniem tygodnia.',
   },
   loadFailed: {
     title: 'Nie udało się wczytać historii',
@@ -25,7 +25,7 @@ export const history: Translation<typeof source> = {
   clear: {
     label: 'Wyczyść historię',
     title: 'Wyczyścić historię?',
-    message: 'Wszystkie zapisane sesje znikną z\u00a0telefonu. Twój ton i\u00a0zestawy zostaną.',
+    message: 'Wszystkie zapisane sesje znikną z telefonu. Twój ton i zestawy zostaną.',
     confirm: 'Wyczyść',
     failed: 'Nie udało się wyczyścić historii. Zwolnij trochę miejsca i spróbuj ponownie.',
   },

@@ -2,7 +2,7 @@ import type { onboarding as source } from '../en/onboarding';
 import type { Translation } from '../Translation';
 
 export const onboarding: Translation<typeof source> = {
-  title: 'Medytacja w\u00a0tonie Twojego głosu',
+  title: 'Medytacja w tonie Twojego głosu',
   subtitle: 'Bez konta. Nic nie opuszcza telefonu.',
   continue: 'Dalej',
   safety: {

@@ -8,7 +8,7 @@ export const sequences: Translation<typeof source> = {
   cardLabel: '{{name}}, {{length}}, oddech {{breath}}',
   items: {
     sleep: {
-      name: 'Sen i\u00a0regeneracja',
+      name: 'Sen i regeneracja',
       description: 'Niski, ciepły szum, który powoli cichnie.',
     },
     focus: {

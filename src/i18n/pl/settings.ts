@@ -6,13 +6,13 @@ export const settings: Translation<typeof source> = {
   sessionDefaults: 'Domyślnie w sesji',
   output: 'Dźwięk',
   outputDetails: {
-    headphones: 'Pełne brzmienie z\u00a0dudnieniem binauralnym.',
-    speaker: 'Do słuchania w\u00a0pokoju, bez dudnienia.',
+    headphones: 'Pełne brzmienie z dudnieniem binauralnym.',
+    speaker: 'Do słuchania w pokoju, bez dudnienia.',
   },
   headphoneTestPassed: 'Zaliczony',
   plus: {
     title: 'Plus',
-    offer: 'Własne sesje bez limitu i\u00a0Twoja muzyka.',
+    offer: 'Własne sesje bez limitu i Twoja muzyka.',
     owned: 'Odblokowany',
   },
   yourData: 'Twoje dane',
@@ -20,7 +20,7 @@ export const settings: Translation<typeof source> = {
     label: 'Usuń dane głosu',
     title: 'Usunąć dane głosu?',
     message:
-      'Twój ton i\u00a0jego analiza znikną z\u00a0telefonu oraz z\u00a0zapisanych sesji. W\u00a0każdej chwili możesz znaleźć swój ton na nowo.',
+      'Twój ton i jego analiza znikną z telefonu oraz z zapisanych sesji. W każdej chwili możesz znaleźć swój ton na nowo.',
     confirm: 'Usuń',
     done: 'Dane głosu zostały usunięte.',
     failed: 'Nie udało się usunąć danych głosu. Zwolnij trochę miejsca i spróbuj ponownie.',
@@ -31,7 +31,7 @@ export const settings: Translation<typeof source> = {
     label: 'Zresetuj aplikację',
     title: 'Zresetować aplikację?',
     message:
-      'Twój ton, zestawy, historia, podkłady i\u00a0ustawienia znikną z\u00a0telefonu. Tego nie da się cofnąć.\n\nJeśli masz wersję Plus, odzyskasz ją bezpłatnie przyciskiem „Przywróć zakup”.',
+      'Twój ton, zestawy, historia, podkłady i ustawienia znikną z telefonu. Tego nie da się cofnąć.\n\nJeśli masz wersję Plus, odzyskasz ją bezpłatnie przyciskiem „Przywróć zakup”.',
     confirm: 'Usuń wszystko',
     done: 'Wszystkie dane zostały usunięte.',
     failed:
@@ -49,17 +49,17 @@ export const settings: Translation<typeof source> = {
       voice: {
         title: 'Twój głos nie jest zapisywany',
         detail:
-          'Telefon analizuje nucenie i\u00a0od razu je usuwa. Zostaje tylko ton i\u00a0kilka liczb opisujących jego barwę.',
+          'Telefon analizuje nucenie i od razu je usuwa. Zostaje tylko ton i kilka liczb opisujących jego barwę.',
       },
       tracking: {
-        title: 'Bez konta, reklam i\u00a0śledzenia',
+        title: 'Bez konta, reklam i śledzenia',
         detail:
           'Aplikacja działa bez internetu. Ze sklepem łączy się tylko po to, żeby pokazać, kupić lub przywrócić wersję Plus.',
       },
       storage: {
-        title: 'Dane zostają w\u00a0telefonie',
+        title: 'Dane zostają w telefonie',
         detail:
-          'Ton, zestawy, historia i\u00a0podkłady nie trafiają do kopii zapasowych. Usuniesz je w\u00a0Ustawieniach.',
+          'Ton, zestawy, historia i podkłady nie trafiają do kopii zapasowych. Usuniesz je w Ustawieniach.',
       },
     },
   },

@@ -9,7 +9,7 @@ export const voice: Translation<typeof source> = {
   startSession: 'Rozpocznij sesję',
   empty: {
     title: 'Nie masz jeszcze tonu',
-    message: 'Nuć przez dwanaście sekund, a\u00a0każdy dźwięk dostroi się do Ciebie.',
+    message: 'Nuć przez dwanaście sekund, a każdy dźwięk dostroi się do Ciebie.',
   },
   source: {
     recorded: 'Z Twojego głosu · oddech co {{cycleSec}} s',

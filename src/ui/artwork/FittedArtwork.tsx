@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-const MIN_HEIGHT = 120;
+const MIN_HEIGHT = 96;
 
 interface FittedArtworkProps {
   /** Side of the square that the children are drawn in, and the largest size shown. */

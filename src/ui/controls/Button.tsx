@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../FontScaleContext';
 import { Icon } from '../Icon';
 import { usePalette } from '../PaletteContext';
 import { Text } from '../Text';
@@ -29,6 +30,7 @@ export function Button({
   isBusy = false,
 }: ButtonProps): ReactElement {
   const { highlight } = usePalette();
+  const isLargeText = useIsLargeText();
   const variantStyles: Record<ButtonVariant, ViewStyle> = {
     primary: { backgroundColor: highlight },
     destructive: { backgroundColor: colors.destructive },
@@ -55,7 +57,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={spinnerColor} />}
-      {!isBusy && icon && <Icon icon={icon} tone={tone} />}
+      {!isBusy && !isLargeText && icon && <Icon icon={icon} tone={tone} />}
       <Text
         variant={isFilled ? 'button' : 'bodyMedium'}
         tone={tone}
@@ -75,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },

@@ -47,7 +47,12 @@ export function SegmentedControl<Value extends string | number>({
           >
             {({ pressed }) => (
               <View
-                style={[styles.segment, pressed && styles.pressed, isSelected && selectedStyle]}
+                style={[
+                  styles.segment,
+                  isLargeText && styles.wrappingSegment,
+                  pressed && styles.pressed,
+                  isSelected && selectedStyle,
+                ]}
               >
                 {option.icon && <Icon icon={option.icon} size={18} tone={tone} />}
                 <Text variant="option" tone={tone} align="center">
@@ -85,5 +90,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  wrappingSegment: { paddingHorizontal: spacing.md },
   pressed: { backgroundColor: colors.surfacePressed },
 });

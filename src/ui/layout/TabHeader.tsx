@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../Text';
 import { sizes, spacing } from '../tokens';
+
+/** Below this width, the longest title does not fit beside its button at full size. */
+const NARROW_WIDTH = 350;
 
 interface TabHeaderProps {
   title: string;
@@ -13,10 +16,11 @@ interface TabHeaderProps {
 
 /** The large title that starts a tab's content. */
 export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <View>
       <View style={styles.row}>
-        <Text role="heading" variant="title" style={styles.title}>
+        <Text role="heading" variant={isNarrow ? 'compactTitle' : 'title'} style={styles.title}>
           {title}
         </Text>
         {action}

@@ -17,7 +17,7 @@ export function LinkRow(props: LinkRowProps): ReactElement {
     <PressableRow {...props}>
       <View style={[styles.trailing, { maxWidth: isLargeText ? '100%' : '50%' }]}>
         {props.valueText !== undefined && (
-          <Text tone="muted" numberOfLines={isLargeText ? 3 : 1} style={styles.value}>
+          <Text tone="muted" numberOfLines={isLargeText ? undefined : 1} style={styles.value}>
             {props.valueText}
           </Text>
         )}

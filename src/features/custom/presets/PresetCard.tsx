@@ -29,7 +29,9 @@ export function PresetCard({
   const { formatBreath } = useFormatters();
   const selectedStyle = useSelectedStyle();
   const isLargeText = useIsLargeText();
-  const detail = `${t(`custom.mood.names.${preset.mood}`)} · ${formatBreath(preset.breath)}`;
+  const detail = [t(`custom.mood.names.${preset.mood}`), formatBreath(preset.breath)].join(
+    isLargeText ? '\n' : ' · ',
+  );
   return (
     <Card style={[styles.card, isLoaded && selectedStyle]}>
       <Pressable

@@ -17,11 +17,13 @@ export function PlayerStatus({ label, remainingSec }: PlayerStatusProps): ReactE
   const time = formatClock(remainingSec);
   return (
     <View style={styles.status}>
-      <CrossFade contentKey={label}>
-        <Text variant="title" align="center">
-          {label}
-        </Text>
-      </CrossFade>
+      <View>
+        <CrossFade contentKey={label}>
+          <Text variant="title" align="center">
+            {label}
+          </Text>
+        </CrossFade>
+      </View>
       <Text
         role="timer"
         aria-label={t('session.player.remaining', { time })}
