@@ -22,8 +22,10 @@ const GONG_GAIN = 1.3;
 
 /** Strikes must still be heard at a low level, so their gain rises quickly at first. */
 const STRIKE_LEVEL_EXPONENT = 0.4;
-/** A struck layer counts with this share of its peak power, which also reserves its headroom. */
-const STRIKE_POWER_SHARE = 0.12;
+/** The mean power of the struck layers, as a share of their peak power. */
+const STRIKE_POWER_SHARE = 0.06;
+/** Reserves headroom for strikes. It lowers the mix by 1.5 dB with bowls and gong at 100. */
+const STRIKE_HEADROOM_WEIGHT = 0.05;
 /** Noise peaks higher than tones of equal loudness. Counting it more reserves its headroom. */
 const NOISE_POWER_WEIGHT = 2.6;
 
@@ -54,7 +56,10 @@ export function getMix(sound: SoundConfig, output: Output): Mix {
 
   const bowls = BOWLS_GAIN * getLevelGain(sound.bowls, STRIKE_LEVEL_EXPONENT);
   const gong = GONG_GAIN * getLevelGain(sound.gong, STRIKE_LEVEL_EXPONENT);
-  const strikeGain = TARGET_GAIN / Math.sqrt(1 + STRIKE_POWER_SHARE * (bowls ** 2 + gong ** 2));
+  const strikePower = bowls ** 2 + gong ** 2;
+  const totalPower =
+    1 + STRIKE_POWER_SHARE * strikePower + STRIKE_HEADROOM_WEIGHT * strikePower ** 2;
+  const strikeGain = TARGET_GAIN / Math.sqrt(totalPower);
   const sustainedGain = strikeGain / Math.sqrt(sustainedPower);
 
   return {
