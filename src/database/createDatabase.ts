@@ -1,5 +1,6 @@
 import { Database, type DatabaseAdapter } from '@nozbe/watermelondb';
 import type { WriterInterface } from '@nozbe/watermelondb/Database/WorkQueue';
+import pLimit from 'p-limit';
 
 import { MODEL_CLASSES } from './models';
 import { waitUntilOpen } from './waitUntilOpen';
@@ -9,13 +10,10 @@ import { waitUntilOpen } from './waitUntilOpen';
  * phone. Chaining writers on promises keeps its queue empty, so that each one starts at once.
  */
 class TimerFreeDatabase extends Database {
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly enqueueWrite = pLimit(1);
 
   override write<Result>(work: (writer: WriterInterface) => Promise<Result>): Promise<Result> {
-    const startWrite = (): Promise<Result> => waitUntilOpen(this).then(() => super.write(work));
-    const currentWrite = this.lastWrite.then(startWrite, startWrite);
-    this.lastWrite = currentWrite;
-    return currentWrite;
+    return this.enqueueWrite(() => waitUntilOpen(this).then(() => super.write(work)));
   }
 }
 

@@ -61,8 +61,8 @@ export function getBreathingPhase(
   return phase;
 }
 
-/** Returns how full the lungs are `offsetSec` into `phase`, from 0 to 1 with sine easing. */
-export function getPhaseLevel({ name, durationSec }: BreathingPhase, offsetSec: number): number {
+/** Returns the breath level `offsetSec` into `phase`, from 0 to 1 with sine easing. */
+function getPhaseLevel({ name, durationSec }: BreathingPhase, offsetSec: number): number {
   'worklet';
   const easedProgress = (1 - Math.cos(Math.PI * Math.min(1, offsetSec / durationSec))) / 2;
   switch (name) {
@@ -77,7 +77,7 @@ export function getPhaseLevel({ name, durationSec }: BreathingPhase, offsetSec: 
   }
 }
 
-/** Returns how full the lungs are at `elapsedSec`, from 0 to 1; 0.5 without a guide. */
+/** Returns the breath level at `elapsedSec`: 0 exhaled, 1 inhaled, and 0.5 without a guide. */
 export function getBreathLevel(pattern: BreathPattern, elapsedSec: number): number {
   'worklet';
   const phase = getBreathingPhase(pattern, elapsedSec);

@@ -1,7 +1,7 @@
 import { clampNumber } from './math';
 
 /** Frequency of A4. Every tone in the app derives from it. */
-export const REFERENCE_HZ = 432;
+const REFERENCE_HZ = 432;
 
 // prettier-ignore
 export const NOTE_NAMES = ['C', 'C#', 'D', 'D#', 'E', 'F', 'F#', 'G', 'G#', 'A', 'A#', 'B'] as const;

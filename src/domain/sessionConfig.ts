@@ -36,7 +36,11 @@ export interface SessionConfig extends SessionPlan {
   backingVolume: number;
 }
 
-function tuneToVoice(
+export function getPlannedSec({ plannedMinutes }: SessionPlan): number {
+  return plannedMinutes * 60;
+}
+
+function tuneSound(
   voiceNote: VoiceNoteDraft | null,
   untunedSound: Omit<SoundConfig, 'baseHz' | 'harmonicAmplitudes'>,
 ): Pick<SessionPlan, 'baseNote' | 'sound'> {
@@ -54,7 +58,7 @@ export function createVoicePlan(voiceNote: VoiceNoteDraft): SessionPlan {
     sequenceKey: null,
     preset: null,
     plannedMinutes: DEFAULT_SESSION_MINUTES,
-    ...tuneToVoice(voiceNote, {
+    ...tuneSound(voiceNote, {
       binauralBeatHz: 6,
       harmonyRatios: JUST_HARMONY_RATIOS,
       justTuning: true,
@@ -81,7 +85,7 @@ export function createSequencePlan(
     sequenceKey,
     preset: null,
     plannedMinutes: suggestedMinutes,
-    ...tuneToVoice(voiceNote, {
+    ...tuneSound(voiceNote, {
       ...layers,
       justTuning: true,
       mood: null,
@@ -101,7 +105,7 @@ export function createCustomPlan(
     sequenceKey: null,
     preset,
     plannedMinutes: DEFAULT_SESSION_MINUTES,
-    ...tuneToVoice(voiceNote, {
+    ...tuneSound(voiceNote, {
       ...customSettings,
       harmonyRatios: JUST_HARMONY_RATIOS,
       hasDecline: false,

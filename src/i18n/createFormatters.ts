@@ -6,8 +6,6 @@ import type { SequenceKey } from '../domain/sequences';
 import type { SessionMode } from '../domain/sessionConfig';
 
 export interface Formatters {
-  /** At most one decimal: "4", "4.5". */
-  formatNumber: (value: number) => string;
   /** "152.7 Hz" */
   formatHz: (frequencyHz: number) => string;
   /** "D♯" */
@@ -38,7 +36,6 @@ export function createFormatters(t: TFunction): Formatters {
   const formatNoteName = (noteName: NoteName): string => t(`common.noteNames.${noteName}`);
   const formatNote = (note: Note): string => `${formatNoteName(note.noteName)}${note.octave}`;
   return {
-    formatNumber,
     formatHz,
     formatNoteName,
     formatNote,

@@ -33,11 +33,9 @@ export interface SessionRequest {
   texts: SessionTexts;
 }
 
-/**
- * `busy` answers a second Begin while a session is starting or active. `saveFailed` means that the
- * free-session counter could not be read; a failed record write is only a `SessionEvent`.
- */
-export type BeginResult = 'started' | 'busy' | 'limitReached' | 'audioUnavailable' | 'saveFailed';
+/** `busy` answers a second Begin while a session is starting or active. */
+export type BeginResult =
+  'started' | 'busy' | 'limitReached' | 'audioUnavailable' | 'entitlementLoadFailed';
 
 export type SessionEvent =
   'backingTrackFailed' | 'saveFailed' | 'resumeFailed' | 'freeSessionCounted';

@@ -11,7 +11,7 @@ export interface TransportListeners {
   /** The stream is running and audible, so the listener may change the graph. */
   onProgress: () => void;
   onResumeRefused: () => void;
-  /** The sound has ended for good. It is called once, before the stream closes. */
+  /** The sound has ended permanently. It is called once, before the stream closes. */
   onClose: () => void;
 }
 

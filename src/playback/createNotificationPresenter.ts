@@ -1,3 +1,4 @@
+import { getPlannedSec } from '../domain/sessionConfig';
 import type {
   NotificationAction,
   NotificationContent,
@@ -32,7 +33,7 @@ export function createNotificationPresenter(
 
   function updateNotification(snapshot: SessionSnapshot, texts: SessionTexts): void {
     const { config, state, playedSeconds } = snapshot;
-    const durationSec = config.plannedMinutes * 60;
+    const durationSec = getPlannedSec(config);
     const remainingText = texts.formatRemainingTime(durationSec - playedSeconds);
     const isUnchanged = state === lastState && remainingText === content?.remainingText;
     lastState = state;

@@ -195,7 +195,9 @@ describe('free custom sessions', () => {
     const { controller, database } = createPlaybackHarness();
     failNextRead(database);
 
-    expect(await controller.beginSession(buildSessionRequest(CUSTOM_PLAN))).toBe('saveFailed');
+    expect(await controller.beginSession(buildSessionRequest(CUSTOM_PLAN))).toBe(
+      'entitlementLoadFailed',
+    );
   });
 });
 

@@ -1,4 +1,5 @@
 import { getBreathingPhase } from '../domain/breathing';
+import { getPlannedSec } from '../domain/sessionConfig';
 import { isTerminalState } from '../domain/sessionRecord';
 import type { AudioStream } from '../services/audioOutput/AudioOutput';
 import type { Services } from '../services/Services';
@@ -88,7 +89,7 @@ export function createSession(options: SessionOptions): Session {
   function readClock(): void {
     if (status.state !== 'playing') return;
     playedSec = audio.getElapsedSec();
-    if (playedSec === config.plannedMinutes * 60) status = getNextStatus(status, 'finish');
+    if (playedSec === getPlannedSec(config)) status = getNextStatus(status, 'finish');
   }
 
   function handleProgress(): void {

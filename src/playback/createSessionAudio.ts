@@ -1,4 +1,5 @@
 import { clampNumber } from '../domain/math';
+import { getPlannedSec } from '../domain/sessionConfig';
 import type { AudioStream } from '../services/audioOutput/AudioOutput';
 import { createSessionGraph } from '../synthesis/createSessionGraph';
 import {
@@ -27,8 +28,8 @@ export interface SessionAudio extends AudioTransport {
 /** Starts the graph and the backing track of one session on a running `stream`. */
 export function createSessionAudio(options: SessionAudioOptions): SessionAudio {
   const { services, stream, request, getControlValues } = options;
-  const { sound, plannedMinutes, startBell, endBell, backingTrack } = request.config;
-  const durationSec = plannedMinutes * 60;
+  const { sound, startBell, endBell, backingTrack } = request.config;
+  const durationSec = getPlannedSec(request.config);
   const graph = createSessionGraph(stream.context, {
     ...getControlValues(),
     sound,

@@ -71,6 +71,10 @@ export function createSessionController(services: SessionServices): SessionContr
       onRelease: () => {
         // A replaced session fades out after its successor has taken over the notification.
         if (session === currentSession) presenter.hideNotification();
+        // The session holds the voice's frequency and harmonics, which the user may delete next.
+        void session.flushRecord().then(() => {
+          if (session === currentSession) currentSession = null;
+        });
       },
     });
     return session;
@@ -118,7 +122,7 @@ export function createSessionController(services: SessionServices): SessionContr
     setMasterVolume: (masterVolume) => updateControls({ masterVolume }),
     setBackingVolume: (backingVolume) => updateControls({ backingVolume }),
     getBackingVolume: () => currentSession?.getBackingVolume() ?? 0,
-    getElapsedSec: () => currentSession?.getElapsedSec() ?? 0,
+    getElapsedSec: () => currentSession?.getElapsedSec() ?? snapshot?.playedSeconds ?? 0,
     getSnapshot: () => snapshot,
     addSnapshotListener: snapshotEmitter.addListener,
     addEventListener: eventEmitter.addListener,

@@ -13,7 +13,7 @@ export interface SessionResources {
 }
 
 type BeginFailure = Exclude<BeginResult, 'started' | 'busy'>;
-type CustomAccess = 'unlimited' | 'free' | 'limitReached' | 'saveFailed';
+type CustomAccess = 'unlimited' | 'free' | 'limitReached' | 'entitlementLoadFailed';
 
 async function loadCustomAccess(database: Database): Promise<CustomAccess> {
   try {
@@ -22,7 +22,7 @@ async function loadCustomAccess(database: Database): Promise<CustomAccess> {
     return entitlement.plusOwned ? 'unlimited' : 'free';
   } catch (error) {
     console.warn('Loading the entitlement failed.', error);
-    return 'saveFailed';
+    return 'entitlementLoadFailed';
   }
 }
 
@@ -35,7 +35,7 @@ export async function prepareSession(
   mode: SessionMode,
 ): Promise<SessionResources | BeginFailure> {
   const access = mode === 'custom' ? await loadCustomAccess(services.database) : 'unlimited';
-  if (access === 'limitReached' || access === 'saveFailed') return access;
+  if (access === 'limitReached' || access === 'entitlementLoadFailed') return access;
 
   try {
     const stream = await services.audioOutput.openStream();

@@ -9,6 +9,9 @@ import { previewPlayerAtom } from './playback';
 import { settingsAtom } from './settings';
 import { showToastAtom } from './toast';
 
+/** Only the Player has a volume control, so a session that ended muted must not mute previews. */
+const MIN_PREVIEW_VOLUME = 40;
+
 interface Preview extends Pick<PreviewPlayer, 'stopPreview' | 'updateSound'> {
   previewState: PreviewState;
   playPreview: (request: PreviewRequest) => void;
@@ -34,7 +37,8 @@ export function usePreview(): Preview {
 
   const playPreview = useCallback(
     (request: PreviewRequest) => {
-      player.playPreview(request, store.get(settingsAtom).masterVolume).catch((error: unknown) => {
+      const volume = Math.max(MIN_PREVIEW_VOLUME, store.get(settingsAtom).masterVolume);
+      player.playPreview(request, volume).catch((error: unknown) => {
         console.warn('Starting the preview failed', error);
         store.set(showToastAtom, store.get(i18nAtom).t('common.audioUnavailable'));
       });

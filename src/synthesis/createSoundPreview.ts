@@ -19,7 +19,7 @@ export interface SoundPreview extends PlayingSound {
   updateSound(sound: SoundConfig): void;
 }
 
-export const SOUND_PREVIEW_SEC = 15;
+const SOUND_PREVIEW_SEC = 15;
 const FADE_IN_SEC = 0.6;
 const FADE_OUT_SEC = 1.5;
 

@@ -17,7 +17,7 @@ export interface NoteToneOptions {
   masterVolume: number;
 }
 
-export const NOTE_TONE_SEC = 2.4;
+const NOTE_TONE_SEC = 2.4;
 const ATTACK_SEC = 0.25;
 const RELEASE_SEC = 0.9;
 const TUNING_TOLERANCE_HZ = 0.03;

@@ -35,7 +35,7 @@ export function getMaxDifference(first: Float32Array, second: Float32Array) {
 }
 
 /** Returns the amplitude and phase of the sine at `frequencyHz`, through a Hann window. */
-export function getTone(samples: Float32Array, sampleRate: number, frequencyHz: number) {
+function getTone(samples: Float32Array, sampleRate: number, frequencyHz: number) {
   const { length } = samples;
   const stepRad = (2 * Math.PI * frequencyHz) / sampleRate;
   let [real, imaginary] = [0, 0];

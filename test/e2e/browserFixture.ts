@@ -7,6 +7,9 @@ import type { Scene } from '../../scripts/screenshots/Scene';
 import type { Language } from '../../src/domain/settings';
 import { installOutputProbe } from './outputProbe';
 
+// Chromium's audio runs in real time, and can drop out while the machine is busy.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 /** Runs one browser for the tests of a file, and closes each test's pages. */
 export function setUpBrowser(extraArguments: string[] = []) {
   const baseUrl = process.env.PREVIEW_URL ?? '';

@@ -127,3 +127,15 @@ test('Reset app returns to the safety notice', async () => {
 
   await expect(waitForText('Never while driving')).resolves.toBeUndefined();
 });
+
+test('the second tap of a double tap does not reach the next screen', async () => {
+  const { page } = await openPreview('/?data=sample');
+  const box = await page.getByRole('button', { name: 'Start session' }).boundingBox();
+  const { x = 0, y = 0 } = box ?? {};
+
+  await page.mouse.click(x + 100, y + 20);
+  await page.mouse.click(x + 100, y + 20);
+  await page.getByRole('button', { name: 'Begin' }).hover();
+
+  expect(new URL(page.url()).pathname).toBe('/setup');
+});

@@ -17,8 +17,6 @@ const temporaryDirectory = mkdtempSync(join(tmpdir(), 'meditation-test-'));
 afterAll(() => rmSync(temporaryDirectory, { recursive: true, force: true }));
 logger.silence();
 
-export type TestDatabase = ReturnType<typeof createTestDatabase>;
-
 export function createDatabasePath() {
   return join(temporaryDirectory, `${randomUUID()}.db`);
 }

@@ -22,7 +22,7 @@ export async function beginSequence(name: string) {
   await pressButton('Begin');
 }
 
-export async function beginCustomSession() {
+async function beginCustomSession() {
   await openTab('Custom');
   await pressButton('Start');
   await pressButton('Begin');

@@ -57,6 +57,15 @@ export const CUSTOM_SCENES: Scene[] = [
     },
   },
   { name: 'preset-options', path: '/custom', performSteps: openPresetOptions },
+  {
+    name: 'preset-replace',
+    path: '/custom',
+    async performSteps(driver) {
+      await driver.selectRadio(driver.t('custom.timbre.names.bright'));
+      await openPresetOptions(driver);
+      await driver.pressButton(driver.t('custom.presets.edit'));
+    },
+  },
   createPresetScene('preset-edit', 'custom.presets.edit'),
   createPresetScene('preset-rename', 'custom.presets.rename'),
   createPresetScene('preset-delete', 'common.delete'),

@@ -5,11 +5,11 @@ import Music from 'lucide-react-native/icons/music';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isPlusOwnedAtom } from '../../state/entitlement';
 import { sessionDraftAtom } from '../../state/sessionDraft';
 import { Chip } from '../../ui/layout/Chip';
 import { LinkRow } from '../../ui/rows/LinkRow';
 import { PressableRow } from '../../ui/rows/PressableRow';
-import { isPlusOwnedAtom } from '../purchase/purchaseAtoms';
 
 /** The row of Session setup that leads to the track list, or to the Upgrade screen without Plus. */
 export function BackingTrackRow(): ReactElement {

@@ -11,6 +11,7 @@ import {
   selectRadio,
 } from '../../../test/support/userActions';
 import { MAX_TRACK_BYTES } from '../../domain/backingTrack';
+import { backingTrack } from '../../i18n/en/backingTrack';
 import { DiskFullError } from '../../services/trackStorage/TrackStorage';
 
 const EMPTY_TITLE = 'Bring your own music';
@@ -29,6 +30,33 @@ beforeEach(async () => {
   app = await renderApp({ entitlement: { plusOwned: true } });
   await openSequenceSetup('Focus');
   await pressButton('Backing track, None');
+});
+
+describe('a copy that ends after the screen was left', () => {
+  async function leaveDuringCopy(pick: FakePick) {
+    const finishCopy = app.trackStorage.suspendNextCopy();
+    await addTrack(pick);
+    await pressButton('Back');
+    return finishCopy;
+  }
+
+  test('reports its failure', async () => {
+    const finishCopy = await leaveDuringCopy({ name: 'Rain.mp3', format: null });
+
+    await performAction(finishCopy);
+
+    expect(screen.getByText(backingTrack.failures.corrupt.title)).toBeVisible();
+  });
+
+  test('is not selected in the setup of another session', async () => {
+    const finishCopy = await leaveDuringCopy({ name: 'Rain.mp3' });
+    await pressButton('Back');
+    await openSequenceSetup('Flow');
+
+    await performAction(finishCopy);
+
+    expect(getButton('Backing track, None')).toBeVisible();
+  });
 });
 
 describe('adding', () => {

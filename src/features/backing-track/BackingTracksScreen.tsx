@@ -1,4 +1,3 @@
-import { Redirect } from 'expo-router';
 import { useAtomValue, useSetAtom } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Music from 'lucide-react-native/icons/music';
@@ -6,14 +5,15 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { isPlusOwnedAtom } from '../../state/entitlement';
 import { sessionDraftAtom } from '../../state/sessionDraft';
 import { Button } from '../../ui/controls/Button';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { StatusMessage } from '../../ui/layout/StatusMessage';
-import { SEQUENCE_PALETTES } from '../../ui/palettes';
 import { colors } from '../../ui/tokens';
-import { isPlusOwnedAtom } from '../purchase/purchaseAtoms';
+import { getSessionPalette } from '../session/getSessionPalette';
+import { RedirectHome } from '../session/RedirectHome';
 import { MAX_TRACK_MEGABYTES } from './megabytes';
 import { TrackActions } from './TrackActions';
 import { importStateAtom, loadTracksAtom, resetTrackScreenAtom, trackListAtom } from './trackAtoms';
@@ -35,10 +35,10 @@ export function BackingTracksScreen(): ReactElement {
     return resetScreen;
   }, [loadTracks, resetScreen]);
 
-  if (!draft || !isPlusOwned) return <Redirect href="/" />;
+  if (!draft || !isPlusOwned) return <RedirectHome />;
 
   const screenProps = {
-    palette: draft.sequenceKey ? SEQUENCE_PALETTES[draft.sequenceKey] : undefined,
+    palette: getSessionPalette(draft),
     header: <ScreenHeader title={t('backingTrack.title')} />,
   };
 

@@ -1,13 +1,15 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useNavigation } from 'expo-router';
+import { useAtomValue, useStore } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showToastAtom } from '../../state/toast';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
+import { Notice } from '../../ui/layout/Notice';
 import { useGoBack } from '../../ui/useGoBack';
-import { Notice } from '../purchase/Notice';
 import { MAX_TRACK_MEGABYTES } from './megabytes';
 import { addTrackAtom, importStateAtom, isImportingAtom } from './trackAtoms';
 
@@ -16,7 +18,17 @@ export function TrackActions({ hasTracks }: { hasTracks: boolean }): ReactElemen
   const goBack = useGoBack();
   const importState = useAtomValue(importStateAtom);
   const isImporting = useAtomValue(isImportingAtom);
-  const addTrack = useSetAtom(addTrackAtom);
+  const navigation = useNavigation();
+  const store = useStore();
+
+  async function addTrack(): Promise<void> {
+    await store.set(addTrackAtom);
+    // A copy continues after the user has left, where the notice below cannot be seen.
+    const finalState = store.get(importStateAtom);
+    if (finalState.status === 'failed' && !navigation.isFocused()) {
+      store.set(showToastAtom, t(`backingTrack.failures.${finalState.failure}.title`));
+    }
+  }
 
   const addProps = { label: t('backingTrack.add'), onPress: () => void addTrack() };
 

@@ -71,7 +71,7 @@ export function TrackOption({
   );
 }
 
-/** Stands where the track will appear while its file is being copied. */
+/** The placeholder row of a track whose file is being copied. */
 export function PendingTrackOption(texts: TrackTextsProps): ReactElement {
   const { highlight } = usePalette();
   return (

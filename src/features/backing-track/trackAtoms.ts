@@ -46,6 +46,7 @@ export const cleanUpTrackFilesAtom = atom(null, (get) =>
 
 const importPickedFileAtom = atom(null, async (get, set, pickedFile: PickedFile) => {
   const services = get(servicesAtom);
+  const initialSound = get(sessionDraftAtom)?.sound;
   set(importStateAtom, { status: 'copying', pickedName: pickedFile.name });
 
   const result = await importTrack(services, pickedFile);
@@ -58,7 +59,9 @@ const importPickedFileAtom = atom(null, async (get, set, pickedFile: PickedFile)
     set(importStateAtom, { status: 'failed', failure: result.failure });
   } else {
     await set(loadTracksAtom);
-    set(updateSessionDraftAtom, { backingTrack: result.track });
+    // The user may have opened the setup of another session during the copy.
+    if (get(sessionDraftAtom)?.sound === initialSound)
+      set(updateSessionDraftAtom, { backingTrack: result.track });
     set(importStateAtom, { status: 'idle' });
   }
 });

@@ -68,6 +68,7 @@ export function CustomScreen(): ReactElement {
         presets={presets}
         loadedPresetId={form.loadedPreset?.id}
         editedPreset={form.editedPreset}
+        hasUnsavedChanges={form.hasUnsavedChanges}
         onLoad={form.loadPreset}
         onStopEditing={form.stopEditing}
       />

@@ -12,20 +12,24 @@ import { showToastAtom } from '../../state/toast';
 import { useAsyncAction } from '../../state/useAsyncAction';
 import type { Presets } from './presets/usePresets';
 
+export type LoadPurpose = 'play' | 'edit';
+
 interface FormState {
   settings: CustomSettings;
   /** The preset that the controls equal. Any change clears it. */
   loadedPresetId: string | null;
   /** The preset that "Save changes" overwrites. Only "Edit" sets it. */
   editedPresetId: string | null;
+  hasUnsavedChanges: boolean;
 }
 
 interface CustomForm {
   settings: CustomSettings;
   loadedPreset: CustomPreset | null;
   editedPreset: CustomPreset | null;
+  hasUnsavedChanges: boolean;
   changeSettings: (patch: Partial<CustomSettings>) => void;
-  loadPreset: (preset: CustomPreset, purpose: 'play' | 'edit') => void;
+  loadPreset: (preset: CustomPreset, purpose: LoadPurpose) => void;
   stopEditing: () => void;
   saveChanges: () => void;
   saveAsPreset: (name: string) => Promise<void>;
@@ -35,25 +39,29 @@ interface CustomForm {
 export function useCustomForm({ list, addPreset, changePreset }: Presets): CustomForm {
   const { t } = useTranslation();
   const showToast = useSetAtom(showToastAtom);
-  const [{ settings, loadedPresetId, editedPresetId }, setState] = useState<FormState>({
-    settings: DEFAULT_CUSTOM_SETTINGS,
-    loadedPresetId: null,
-    editedPresetId: null,
-  });
+  const [{ settings, loadedPresetId, editedPresetId, hasUnsavedChanges }, setState] =
+    useState<FormState>({
+      settings: DEFAULT_CUSTOM_SETTINGS,
+      loadedPresetId: null,
+      editedPresetId: null,
+      hasUnsavedChanges: false,
+    });
 
   const changeSettings = useCallback((patch: Partial<CustomSettings>) => {
     setState((state) => ({
       ...state,
       settings: { ...state.settings, ...patch },
       loadedPresetId: null,
+      hasUnsavedChanges: true,
     }));
   }, []);
 
-  const loadPreset = useCallback((preset: CustomPreset, purpose: 'play' | 'edit') => {
+  const loadPreset = useCallback((preset: CustomPreset, purpose: LoadPurpose) => {
     setState({
       settings: customSettingsSchema.parse(preset),
       loadedPresetId: preset.id,
       editedPresetId: purpose === 'edit' ? preset.id : null,
+      hasUnsavedChanges: false,
     });
   }, []);
 
@@ -75,6 +83,7 @@ export function useCustomForm({ list, addPreset, changePreset }: Presets): Custo
     settings,
     loadedPreset: list.find(({ id }) => id === loadedPresetId) ?? null,
     editedPreset: list.find(({ id }) => id === editedPresetId) ?? null,
+    hasUnsavedChanges,
     changeSettings,
     loadPreset,
     stopEditing,

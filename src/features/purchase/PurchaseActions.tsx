@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/controls/Button';
+import { Notice } from '../../ui/layout/Notice';
 import { spacing } from '../../ui/tokens';
 import { useGoBack } from '../../ui/useGoBack';
-import { Notice } from './Notice';
 import {
   startStoreActivityAtom,
   storeActivityAtom,

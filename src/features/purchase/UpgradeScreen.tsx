@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isPlusOwnedAtom } from '../../state/entitlement';
 import { NoteVisual } from '../../ui/artwork/NoteVisual';
 import { SphereText } from '../../ui/artwork/SphereText';
 import { Button } from '../../ui/controls/Button';
@@ -20,7 +21,7 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useGoBack } from '../../ui/useGoBack';
 import { PurchaseActions } from './PurchaseActions';
-import { isPlusOwnedAtom, isUpgradeScreenOpenAtom, type PurchaseOutcome } from './purchaseAtoms';
+import { isUpgradeScreenOpenAtom, type PurchaseOutcome } from './purchaseAtoms';
 
 const BENEFITS = [
   { key: 'sessions', icon: InfinityIcon },

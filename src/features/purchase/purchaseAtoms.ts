@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import { updateEntitlement } from '../../database/entitlementRepository';
 import type { Entitlement } from '../../domain/entitlement';
 import type { BuyResult, Purchase } from '../../services/purchaseGateway/PurchaseGateway';
-import { entitlementAtom } from '../../state/entitlement';
+import { entitlementAtom, isPlusOwnedAtom } from '../../state/entitlement';
 import { servicesAtom } from '../../state/services';
 
 /**
@@ -28,8 +28,6 @@ export type StoreActivity = 'purchasing' | 'restoring';
 export const storeActivityAtom = atom<StoreActivity | null>(null);
 
 export const isUpgradeScreenOpenAtom = atom(false);
-
-export const isPlusOwnedAtom = atom((get) => get(entitlementAtom).plusOwned);
 
 /** Resolves with whether the write succeeded. */
 const saveEntitlementAtom = atom(null, async (get, set, patch: Partial<Entitlement>) => {

@@ -2,15 +2,11 @@ import { useStore } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { isPlusOwnedAtom } from '../../state/entitlement';
 import { i18nAtom } from '../../state/i18n';
 import { servicesAtom } from '../../state/services';
 import { showToastAtom } from '../../state/toast';
-import {
-  grantPlusAtom,
-  isPlusOwnedAtom,
-  isUpgradeScreenOpenAtom,
-  recoverPurchaseAtom,
-} from './purchaseAtoms';
+import { grantPlusAtom, isUpgradeScreenOpenAtom, recoverPurchaseAtom } from './purchaseAtoms';
 
 /** Grants a purchase that completes outside the Upgrade screen. Needs the entitlement loaded. */
 export function usePurchaseRecovery(): void {

@@ -48,8 +48,12 @@ export function HeadphoneTestScreen(): ReactElement {
 
   // From Session setup the choice applies to that session; from Settings it becomes the default.
   const [switchToSpeaker] = useAsyncAction(async () => {
+    await updateSettings(
+      draft
+        ? { headphoneTestPassedAt: null }
+        : { headphoneTestPassedAt: null, defaultOutput: 'speaker' },
+    );
     if (draft) setDraft({ ...draft, output: 'speaker' });
-    else await updateSettings({ defaultOutput: 'speaker' });
     goBack();
   });
 

@@ -6,6 +6,7 @@ import { useServices } from '../../state/services';
 import { settingsAtom } from '../../state/settings';
 import { useTrackCleanup } from '../backing-track/useTrackCleanup';
 import { usePurchaseRecovery } from '../purchase/usePurchaseRecovery';
+import { TapGuard } from './TapGuard';
 
 const isSafetyAcknowledgedAtom = atom((get) => get(settingsAtom).safetyAcknowledged);
 
@@ -36,6 +37,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
         </Stack.Protected>
       </Stack>
+      <TapGuard />
       <backingTrackPlayer.Host />
     </>
   );

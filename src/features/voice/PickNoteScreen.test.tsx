@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { measureFrequency } from '../../../test/audio/analysis';
+import { getRms, measureFrequency } from '../../../test/audio/analysis';
 import { SAMPLE_VOICE_NOTE } from '../../../test/fixtures/sampleRecords';
 import { renderLastStream } from '../../../test/support/flows';
 import { renderApp } from '../../../test/support/renderApp';
@@ -43,6 +43,15 @@ test('Preview plays the selected note', async () => {
 
   const { left, sampleRate } = await renderLastStream(app, 0.5);
   expect(measureFrequency(left, sampleRate, 192.4)).toBeCloseTo(192.43, 1);
+});
+
+test('Preview is audible when the stored volume is 0', async () => {
+  const app = await renderApp({ settings: { masterVolume: 0 }, initialUrl: '/pick-note' });
+
+  await pressButton('Preview');
+  await app.advanceClock(1.5);
+
+  expect(getRms((await renderLastStream(app)).left)).toBeGreaterThan(0.003);
 });
 
 test('leaving stops the preview', async () => {

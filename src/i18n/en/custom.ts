@@ -91,6 +91,10 @@ export const custom = {
     saved: 'Preset saved',
     nameRequired: 'Enter a name.',
     nameTooLong: 'Use at most {{limit}} characters.',
+    replaceTitle: 'Replace your changes?',
+    replaceMessage:
+      'The controls have changes that are not saved. Loading “{{name}}” replaces them.',
+    replace: 'Load preset',
     deleteTitle: 'Delete this preset?',
     deleteMessage: '“{{name}}” will be removed. Past sessions stay in your history.',
   },

@@ -27,6 +27,7 @@ export const session = {
     minuteUnit: 'min',
     testHeadphones: 'Test headphones',
     speakerNote: 'Speaker mode turns the binaural beat off.',
+    entitlementLoadFailed: 'Couldn’t check your free sessions. Try again.',
     begin: 'Begin',
   },
   player: {

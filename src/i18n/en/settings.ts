@@ -45,7 +45,7 @@ export const settings = {
       voice: {
         title: 'Your voice is never saved',
         detail:
-          'Your hum is analysed on this phone and discarded. Only your note and a few numbers that describe its timbre are kept.',
+          'Your hum is analysed on this phone and discarded. Only your note and a few numbers that describe its pitch and timbre are kept.',
       },
       tracking: {
         title: 'No account, ads or tracking',

@@ -24,7 +24,7 @@ export const purchase: Translation<typeof source> = {
   notices: {
     pending: {
       title: 'Płatność w toku',
-      detail: 'Możesz zamknąć ten ekran. Plus odblokuje się po jej zatwierdzeniu.',
+      detail: 'Możesz zamknąć ten ekran. Plus odblokuje się po zatwierdzeniu płatności.',
     },
     declined: {
       title: 'Płatność odrzucona',

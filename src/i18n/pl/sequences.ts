@@ -37,7 +37,7 @@ export const sequences: Translation<typeof source> = {
     },
     heartHarmony: {
       name: 'Harmonia serca',
-      description: 'Bliski, ciepły akord i łagodne misy.',
+      description: 'Zwarty, ciepły akord i łagodne misy.',
     },
   },
 };

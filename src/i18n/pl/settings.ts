@@ -49,7 +49,7 @@ export const settings: Translation<typeof source> = {
       voice: {
         title: 'Twój głos nie jest zapisywany',
         detail:
-          'Telefon analizuje nucenie i od razu je usuwa. Zostaje tylko ton i kilka liczb opisujących jego barwę.',
+          'Telefon analizuje nucenie i od razu je usuwa. Zostaje tylko ton i kilka liczb opisujących jego wysokość i barwę.',
       },
       tracking: {
         title: 'Bez konta, reklam i śledzenia',

@@ -7,7 +7,7 @@ import { usePalette } from '../PaletteContext';
 import { opacities } from '../tokens';
 import { useGradientId } from './useGradientId';
 
-function Wash({ color }: { color: string }): ReactElement {
+function BackdropGradient({ color }: { color: string }): ReactElement {
   const [gradientId, gradientPaint] = useGradientId();
   return (
     <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
@@ -36,7 +36,7 @@ export const Backdrop = memo(function Backdrop(): ReactElement {
   return (
     <View aria-hidden style={styles.backdrop}>
       <CrossFade contentKey={shadow} style={StyleSheet.absoluteFill}>
-        <Wash color={shadow} />
+        <BackdropGradient color={shadow} />
       </CrossFade>
     </View>
   );

@@ -48,7 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.field,
     borderWidth: 1,
-    outlineWidth: 0,
     backgroundColor: colors.surface,
     color: colors.text,
   },

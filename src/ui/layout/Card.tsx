@@ -27,7 +27,7 @@ export function RowCard({ style, children }: CardProps): ReactElement {
   );
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
 

@@ -60,7 +60,7 @@ export function Sheet({ isVisible, title, onClose, onShow, children }: SheetProp
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, backgroundColor: colors.scrim },
-  scrim: { flexGrow: 1, outlineWidth: 0 },
+  scrim: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
     width: '100%',

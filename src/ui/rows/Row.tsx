@@ -16,7 +16,7 @@ export interface RowProps {
   children?: ReactNode;
 }
 
-/** A line of a Card. With large text its icon gives way and its trailing content can wrap. */
+/** A row of a Card. With large text, `icon` is hidden and `children` can wrap below the title. */
 export function Row({
   icon,
   title,

@@ -19,7 +19,7 @@ const WIDTH = 316;
 const HEIGHT = 64;
 const MARGIN = 2;
 
-/** How full the lungs are over one cycle. A flat line means that the guide is off. */
+/** The breath level over one cycle. A flat line means that the guide is off. */
 export function BreathPlot({ pattern }: { pattern: BreathPattern }): ReactElement {
   const { t } = useTranslation();
   const { base, highlight } = usePalette();

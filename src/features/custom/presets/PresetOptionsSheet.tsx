@@ -11,37 +11,47 @@ import { RowCard } from '../../../ui/layout/Card';
 import { Confirmation } from '../../../ui/overlays/ConfirmSheet';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { PressableRow } from '../../../ui/rows/PressableRow';
+import type { LoadPurpose } from '../useCustomForm';
 import { PresetNameForm } from './PresetNameForm';
 import type { Presets } from './usePresets';
+
+/** A LoadPurpose step asks before the preset replaces unsaved changes. */
+export type PresetStep = 'options' | 'rename' | 'delete' | LoadPurpose;
 
 interface PresetOptionsSheetProps {
   preset: CustomPreset;
   presets: Presets;
-  onEdit: () => void;
+  initialStep: PresetStep;
+  hasUnsavedChanges: boolean;
+  onLoad: (preset: CustomPreset, purpose: LoadPurpose) => void;
   onClose: () => void;
 }
 
 export function PresetOptionsSheet({
   preset,
   presets,
-  onEdit,
+  initialStep,
+  hasUnsavedChanges,
+  onLoad,
   onClose,
 }: PresetOptionsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [step, setStep] = useState<'options' | 'rename' | 'delete'>('options');
+  const [step, setStep] = useState(initialStep);
   const [name, setName] = useState(preset.name);
   const [deletePreset, isDeleting] = useAsyncAction(() =>
     presets.removePreset(preset.id).finally(onClose),
   );
-  const titles = {
+  const titles: Record<PresetStep, string> = {
     options: preset.name,
     rename: t('custom.presets.renameTitle'),
     delete: t('custom.presets.deleteTitle'),
+    play: t('custom.presets.replaceTitle'),
+    edit: t('custom.presets.replaceTitle'),
   };
   const hasUnsavedName = name !== preset.name;
 
-  function editPreset(): void {
-    onEdit();
+  function loadPreset(purpose: LoadPurpose): void {
+    onLoad(preset, purpose);
     onClose();
   }
 
@@ -62,7 +72,7 @@ export function PresetOptionsSheet({
           <PressableRow
             icon={SlidersHorizontal}
             title={t('custom.presets.edit')}
-            onPress={editPreset}
+            onPress={() => (hasUnsavedChanges ? setStep('edit') : loadPreset('edit'))}
           />
           <PressableRow
             icon={Pencil}
@@ -91,6 +101,15 @@ export function PresetOptionsSheet({
           confirmLabel={t('common.delete')}
           isBusy={isDeleting}
           onConfirm={deletePreset}
+          onClose={onClose}
+        />
+      )}
+      {(step === 'play' || step === 'edit') && (
+        <Confirmation
+          message={t('custom.presets.replaceMessage', { name: preset.name })}
+          confirmLabel={t('custom.presets.replace')}
+          variant="primary"
+          onConfirm={() => loadPreset(step)}
           onClose={onClose}
         />
       )}

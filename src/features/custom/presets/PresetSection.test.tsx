@@ -95,6 +95,26 @@ test('tapping a preset loads its values', async () => {
   expect(screen.getByRole('radio', { name: 'Deep' })).toBeChecked();
 });
 
+test('tapping a preset keeps unsaved changes until that is confirmed', async () => {
+  await openCustom();
+  await selectRadio('Uplifting');
+
+  await selectRadio('Evening');
+  await pressButton('Cancel');
+
+  expect(screen.getByRole('radio', { name: 'Uplifting' })).toBeChecked();
+});
+
+test('Edit replaces unsaved changes once that is confirmed', async () => {
+  await openCustom();
+  await selectRadio('Uplifting');
+
+  await chooseOption('Edit');
+  await pressButton('Load preset');
+
+  expect(screen.getByRole('radio', { name: 'Deep' })).toBeChecked();
+});
+
 test('saving after loading a preset leaves that preset as it was', async () => {
   const app = await openCustom();
   await selectRadio('Evening');

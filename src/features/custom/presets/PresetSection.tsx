@@ -13,15 +13,17 @@ import { Card } from '../../../ui/layout/Card';
 import { Section } from '../../../ui/layout/Section';
 import { Row } from '../../../ui/rows/Row';
 import { spacing } from '../../../ui/tokens';
+import type { LoadPurpose } from '../useCustomForm';
 import { PresetCard } from './PresetCard';
-import { PresetOptionsSheet } from './PresetOptionsSheet';
+import { PresetOptionsSheet, type PresetStep } from './PresetOptionsSheet';
 import type { Presets } from './usePresets';
 
 interface PresetSectionProps {
   presets: Presets;
   loadedPresetId: string | undefined;
   editedPreset: CustomPreset | null;
-  onLoad: (preset: CustomPreset, purpose: 'play' | 'edit') => void;
+  hasUnsavedChanges: boolean;
+  onLoad: (preset: CustomPreset, purpose: LoadPurpose) => void;
   onStopEditing: () => void;
 }
 
@@ -29,12 +31,20 @@ export const PresetSection = memo(function PresetSection({
   presets,
   loadedPresetId,
   editedPreset,
+  hasUnsavedChanges,
   onLoad,
   onStopEditing,
 }: PresetSectionProps): ReactElement {
   const { t } = useTranslation();
-  const [optionsPreset, setOptionsPreset] = useState<CustomPreset | null>(null);
+  const [sheet, setSheet] = useState<{ preset: CustomPreset; initialStep: PresetStep } | null>(
+    null,
+  );
   const { status, list } = presets;
+
+  function selectPreset(preset: CustomPreset): void {
+    if (hasUnsavedChanges) setSheet({ preset, initialStep: 'play' });
+    else onLoad(preset, 'play');
+  }
 
   return (
     <Section title={t('custom.presets.title')}>
@@ -74,8 +84,8 @@ export const PresetSection = memo(function PresetSection({
             <PresetCard
               preset={item}
               isLoaded={item.id === loadedPresetId}
-              onLoad={() => onLoad(item, 'play')}
-              onOpenOptions={() => setOptionsPreset(item)}
+              onLoad={() => selectPreset(item)}
+              onOpenOptions={() => setSheet({ preset: item, initialStep: 'options' })}
             />
           )}
         />
@@ -92,12 +102,13 @@ export const PresetSection = memo(function PresetSection({
           </Row>
         </Card>
       )}
-      {optionsPreset && (
+      {sheet && (
         <PresetOptionsSheet
-          preset={optionsPreset}
+          {...sheet}
           presets={presets}
-          onEdit={() => onLoad(optionsPreset, 'edit')}
-          onClose={() => setOptionsPreset(null)}
+          hasUnsavedChanges={hasUnsavedChanges}
+          onLoad={onLoad}
+          onClose={() => setSheet(null)}
         />
       )}
     </Section>

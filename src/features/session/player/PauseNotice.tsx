@@ -24,7 +24,7 @@ export function PauseNotice({ reason, output }: PauseNoticeProps): ReactElement 
   const { t } = useTranslation();
   const controller = useAtomValue(sessionControllerAtom);
 
-  function resumeOnSpeaker(): void {
+  function resumeSessionOnSpeaker(): void {
     controller.setOutput('speaker');
     controller.resumeSession();
   }
@@ -45,7 +45,7 @@ export function PauseNotice({ reason, output }: PauseNoticeProps): ReactElement 
             label={t('session.useSpeaker')}
             icon={Speaker}
             variant="secondary"
-            onPress={resumeOnSpeaker}
+            onPress={resumeSessionOnSpeaker}
           />
         </View>
       )}

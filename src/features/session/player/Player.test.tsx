@@ -4,7 +4,13 @@ import { AccessibilityInfo } from 'react-native';
 import { beginSequence } from '../../../../test/support/flows';
 import { getBreathingVisualStyle } from '../../../../test/support/getBreathingVisualStyle';
 import { renderApp } from '../../../../test/support/renderApp';
-import { advanceTimers, getButton, pressButton } from '../../../../test/support/userActions';
+import {
+  advanceTimers,
+  dragSlider,
+  getButton,
+  pressButton,
+} from '../../../../test/support/userActions';
+import { loadSettings } from '../../../database/settingsRepository';
 
 async function beginFocus() {
   const app = await renderApp();
@@ -53,4 +59,13 @@ test('a tap on the dimmed screen brings the controls back', async () => {
   await pressButton('Show the controls');
 
   expect(getButton('Pause')).toBeVisible();
+});
+
+test('the master volume is stored', async () => {
+  const app = await renderApp();
+  await beginSequence('Focus');
+
+  await dragSlider('Volume', 35);
+
+  expect((await loadSettings(app.database)).masterVolume).toBe(35);
 });

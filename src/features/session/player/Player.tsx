@@ -3,6 +3,7 @@ import { useAtomValue } from 'jotai';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getPlannedSec } from '../../../domain/sessionConfig';
 import type { SessionSnapshot } from '../../../playback/SessionController';
 import { sessionControllerAtom } from '../../../state/playback';
 import { useKeepAwake } from '../../../state/useKeepAwake';
@@ -60,7 +61,7 @@ export function Player({ session }: { session: SessionSnapshot }): ReactElement 
           {pauseReason && <PauseNotice reason={pauseReason} output={config.output} />}
           <PlayerStatus
             label={statusLabel}
-            remainingSec={config.plannedMinutes * 60 - session.playedSeconds}
+            remainingSec={getPlannedSec(config) - session.playedSeconds}
           />
           <TransportControls isPlaying={isPlaying} onDim={dimScreen} />
           <VolumeControls hasBackingTrack={session.hasBackingTrack} />

@@ -33,6 +33,7 @@ export function useBeginSession(
     };
     const result = await controller.beginSession({ config, masterVolume, texts });
     if (result === 'limitReached') router.navigate('/upgrade');
-    if (result === 'audioUnavailable' || result === 'saveFailed') showToast(t(`common.${result}`));
+    if (result === 'audioUnavailable') showToast(t('common.audioUnavailable'));
+    if (result === 'entitlementLoadFailed') showToast(t('session.setup.entitlementLoadFailed'));
   });
 }

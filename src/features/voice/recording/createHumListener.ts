@@ -4,7 +4,7 @@ import { createPitchTracker, type PitchResult } from '../../../domain/pitch/pitc
 
 export const LEAD_IN_SEC = 3;
 export const HUM_SEC = 12;
-export const METER_BAR_COUNT = 41;
+const METER_BAR_COUNT = 41;
 
 const METER_FLOOR_DB = -60;
 const METER_CEILING_DB = -10;

@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../ui/layout/Card';
-import { Row } from '../../ui/rows/Row';
-import { colors } from '../../ui/tokens';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { Card } from './Card';
+import { Row } from '../rows/Row';
+import { colors } from '../tokens';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface NoticeProps {
   icon: LucideIcon;
