@@ -35,7 +35,7 @@ export const session: Translation<typeof source> = {
   },
   player: {
     phases: { inhale: 'Wdech', hold1: 'Utrzymaj', exhale: 'Wydech', hold2: 'Odpocznij' },
-    freeBreathing: 'Oddychaj swobodnie',
+    freeBreathing: 'Oddychaj',
     paused: 'Pauza',
     remaining: 'Pozostały czas: {{time}}',
     pause: 'Wstrzymaj',

@@ -19,7 +19,7 @@ import { useGradientId } from './useGradientId';
 
 const REVOLUTION_MS = 240_000;
 const SWAYS_PER_REVOLUTION = 8;
-const SWAY_DEGREES = 3;
+const SWAY_DEGREES = 1.5;
 
 const ringsByLobeCount = new Map<number, Ring[]>();
 

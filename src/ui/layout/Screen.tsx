@@ -34,7 +34,7 @@ export function Screen({
   const isInTabs = use(BottomTabBarHeightContext) !== undefined;
   const isFooterScrolling = useIsLargeText() && !hasOwnScrolling;
   const safeAreaStyle = {
-    paddingTop: insets.top + spacing.sm,
+    paddingTop: Math.max(insets.top, spacing.md) + spacing.sm,
     paddingBottom: isInTabs ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatClock } from '../../../i18n/createFormatters';
 import { CrossFade } from '../../../ui/CrossFade';
+import { FontScaleContext } from '../../../ui/FontScaleContext';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { getTextStyle } from '../../../ui/typography';
 
 interface PlayerStatusProps {
   label: string;
@@ -14,11 +16,12 @@ interface PlayerStatusProps {
 
 export function PlayerStatus({ label, remainingSec }: PlayerStatusProps): ReactElement {
   const { t } = useTranslation();
+  const { lineHeight } = getTextStyle('title', use(FontScaleContext));
   const time = formatClock(remainingSec);
   return (
     <View style={styles.status}>
-      <View>
-        <CrossFade contentKey={label}>
+      <View style={{ height: lineHeight }}>
+        <CrossFade contentKey={label} style={styles.label}>
           <Text variant="title" align="center">
             {label}
           </Text>
@@ -37,4 +40,8 @@ export function PlayerStatus({ label, remainingSec }: PlayerStatusProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ status: { gap: spacing.xs, marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  status: { gap: spacing.xs, marginBottom: spacing.sm },
+  // Absolute, so that two labels overlap while they cross-fade.
+  label: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+});
