@@ -31,10 +31,7 @@ function findClippedWords() {
   return clippedWords;
 }
 
-// Package names are identifiers longer than a line, so they wrap anywhere.
-const SCENES = ALL_SCENES.filter(({ name }) => !name.startsWith('licenses'));
-
-test.each(SCENES)(
+test.each(ALL_SCENES)(
   '$name clips no word in Polish at 200%% text on a 320 dp screen',
   async (scene) => {
     const page = await openScene(scene, 'pl', 'large-text');

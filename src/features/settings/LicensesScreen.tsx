@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 // The router evaluates a route's modules when it is first opened, so launch does not load this.
 import notices from '../../../assets/notices.json';
 import { Button } from '../../ui/controls/Button';
+import { FontScaleContext } from '../../ui/FontScaleContext';
 import { Card } from '../../ui/layout/Card';
 import { Screen, screenStyles } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
@@ -15,8 +16,17 @@ import { spacing } from '../../ui/tokens';
 
 type Component = (typeof notices.components)[number];
 
+/** The largest scale at which the longest word of a package name fits a row at 320 dp. */
+const MAX_ROW_FONT_SCALE = 1.6;
+
+/** A zero-width space lets a scoped package name wrap after its slash. */
+function formatComponentName({ name }: Component): string {
+  return name.replace('/', '/\u200b');
+}
+
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
+  const rowFontScale = Math.min(use(FontScaleContext), MAX_ROW_FONT_SCALE);
   // Kept after closing, so that the sheet does not empty while it fades out.
   const [selectedComponent, setSelectedComponent] = useState<Component | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -40,19 +50,21 @@ export function LicensesScreen(): ReactElement {
           </Text>
         }
         renderItem={({ item }) => (
-          <Card>
-            <LinkRow
-              title={item.name}
-              detail={[item.version, item.license].filter(Boolean).join(' · ')}
-              onPress={() => showLicense(item)}
-            />
-          </Card>
+          <FontScaleContext value={rowFontScale}>
+            <Card>
+              <LinkRow
+                title={formatComponentName(item)}
+                detail={[item.version, item.license].filter(Boolean).join(' · ')}
+                onPress={() => showLicense(item)}
+              />
+            </Card>
+          </FontScaleContext>
         )}
       />
       {selectedComponent && (
         <Sheet
           isVisible={isSheetVisible}
-          title={selectedComponent.name}
+          title={formatComponentName(selectedComponent)}
           onClose={() => setIsSheetVisible(false)}
         >
           <Text variant="caption" tone="muted">
