@@ -7,25 +7,13 @@ declare const axe: typeof Axe;
 
 const { openScene } = setUpBrowser();
 
-const SKIPPED_RULES = [
-  // These concern a web page and its keyboard, which the phone app does not have.
+/** These rules concern a web page and its keyboard, which the phone app does not have. */
+const WEB_ONLY_RULES = [
   'document-title',
   'html-has-lang',
   'meta-viewport',
   'scrollable-region-focusable',
-  // It expects a row's explanation in its name, where the app passes it as the hint.
-  // findMislabelledControls checks the title instead.
-  'label-content-name-mismatch',
 ];
-
-/** Runs in the page. Returns the controls whose name lacks their first line of text. */
-function findMislabelledControls() {
-  const selector = ['button', 'radio', 'switch', 'tab'].map((role) => `[role=${role}]`).join();
-  return Array.from(document.querySelectorAll<HTMLElement>(selector))
-    .filter((control) => control.checkVisibility())
-    .filter((control) => !control.ariaLabel?.includes(control.innerText.split('\n')[0] ?? ''))
-    .map((control) => control.outerHTML);
-}
 
 test.each(ALL_SCENES)('$name has no WCAG 2.2 AA violation', async (scene) => {
   const page = await openScene(scene, 'en', 'phone');
@@ -36,7 +24,7 @@ test.each(ALL_SCENES)('$name has no WCAG 2.2 AA violation', async (scene) => {
   );
 
   const findings = violations
-    .filter(({ id }) => !SKIPPED_RULES.includes(id))
+    .filter(({ id }) => !WEB_ONLY_RULES.includes(id))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect([...findings, ...(await page.evaluate(findMislabelledControls))]).toEqual([]);
+  expect(findings).toEqual([]);
 });

@@ -58,6 +58,6 @@ export const SETTINGS_SCENES: Scene[] = [
   {
     name: 'licenses-text',
     path: '/licenses',
-    performSteps: ({ pressButton }) => pressButton('@babel/runtime'),
+    performSteps: ({ pressButton }) => pressButton(/^@babel.+runtime,/),
   },
 ];

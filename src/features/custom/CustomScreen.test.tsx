@@ -35,7 +35,7 @@ test('every control reaches the session', async () => {
   await dragSlider('Gong', 33);
   await dragSlider('Voice resonance', 44);
   await dragSlider('Binaural beat', 7.5);
-  await toggleSwitch('Just tuning');
+  await toggleSwitch(/^Just tuning,/);
   await pressButton('Increase: Hold after exhale');
 
   await pressButton('Start');

@@ -34,7 +34,7 @@ export function WeekBars({ dayTotals, isCompact }: WeekBarsProps): ReactElement 
   const scaleSec = Math.max(MIN_SCALE_SEC, ...dayTotals.map((day) => day.playedSeconds));
 
   return (
-    <View aria-hidden={isCompact} style={styles.days}>
+    <View style={styles.days}>
       {dayTotals.map(({ date, playedSeconds }, index) => {
         const isToday = index === dayTotals.length - 1;
         const tone = isToday ? 'default' : 'muted';

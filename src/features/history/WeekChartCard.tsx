@@ -16,7 +16,7 @@ import { useToday } from './useToday';
 import { WeekBars } from './WeekBars';
 
 interface WeekChartCardProps {
-  /** Makes the card a compact link. Without it, the bars are taller and show their minutes. */
+  /** Makes the card compact and its header a link. Without it, the bars are taller and show their minutes. */
   onPress?: () => void;
 }
 
@@ -32,44 +32,53 @@ export function WeekChartCard({ onPress }: WeekChartCardProps): ReactElement {
   const title = t('history.lastSevenDays');
   const totalText = query.status === 'ready' ? formatDuration(sumPlayedSeconds(dayTotals)) : '';
 
-  const content = (
-    <View style={styles.content}>
-      <View style={styles.header}>
-        <View style={styles.texts}>
-          <Text variant="bodyMedium">{title}</Text>
-          <Text tone="muted">{totalText}</Text>
-        </View>
-        {onPress && <Icon icon={ChevronRight} size={18} tone="muted" />}
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <Text variant="bodyMedium">{title}</Text>
+        <Text tone="muted">{totalText}</Text>
       </View>
-      {query.status === 'failed' ? (
-        <Text variant="caption" tone="muted">
-          {t('history.chartFailed')}
-        </Text>
-      ) : (
-        <WeekBars dayTotals={dayTotals} isCompact={onPress !== undefined} />
-      )}
+      {onPress && <Icon icon={ChevronRight} size={18} tone="muted" />}
     </View>
   );
 
-  if (!onPress) return <Card>{content}</Card>;
   return (
     <Card>
-      <Pressable
-        role="button"
-        aria-label={[title, totalText].filter(Boolean).join(', ')}
-        accessibilityHint={t('history.title')}
-        onPress={() => onPress()}
-        style={({ pressed }) => pressed && styles.pressed}
-      >
-        {content}
-      </Pressable>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={[title, totalText].filter(Boolean).join(', ')}
+          accessibilityHint={t('history.title')}
+          onPress={() => onPress()}
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          {header}
+        </Pressable>
+      ) : (
+        header
+      )}
+      <View style={styles.chart}>
+        {query.status === 'failed' ? (
+          <Text variant="caption" tone="muted">
+            {t('history.chartFailed')}
+          </Text>
+        ) : (
+          <WeekBars dayTotals={dayTotals} isCompact={onPress !== undefined} />
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  chart: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   texts: {
     flex: 1,
     flexDirection: 'row',

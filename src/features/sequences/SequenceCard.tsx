@@ -27,7 +27,7 @@ export function SequenceCard({ sequenceKey, onPress }: SequenceCardProps): React
       role="button"
       aria-label={t('sequences.cardLabel', {
         name,
-        length: t('common.minutes', { count: suggestedMinutes }),
+        length: t('common.shortMinutes', { value: suggestedMinutes }),
         breath,
       })}
       onPress={onPress}

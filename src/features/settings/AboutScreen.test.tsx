@@ -40,7 +40,7 @@ test.each(['Not a medical device', 'Your voice is never saved', 'Version 2.3.4']
 test('a component in the notices opens its licence text', async () => {
   await renderApp({ initialUrl: '/licenses' });
 
-  await pressButton('@babel/runtime');
+  await pressButton(/^@babel.+runtime,/);
 
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });

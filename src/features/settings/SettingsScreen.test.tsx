@@ -14,7 +14,7 @@ const initialUrl = '/settings';
 
 async function selectSpeaker() {
   await pressButton('Output, Headphones');
-  await selectRadio('Speaker');
+  await selectRadio(/^Speaker,/);
 }
 
 describe.each([
@@ -77,7 +77,7 @@ test('marks Plus as unlocked for its owner', async () => {
 
 test.each([
   ['Headphone test', '/headphone-test'],
-  ['Plus', '/upgrade'],
+  [/^Plus,/, '/upgrade'],
   ['About and safety', '/about'],
 ])('the row "%s" opens %s', async (rowName, pathname) => {
   const app = await renderApp({ initialUrl });

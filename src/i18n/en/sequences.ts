@@ -2,7 +2,7 @@ export const sequences = {
   title: 'Sequences',
   subtitle: 'Eight journeys, all tuned to your {{note}}',
   subtitleWithoutNote: 'Tuned to {{note}} until you find your note',
-  cardLabel: '{{name}}, {{length}}, breath {{breath}}',
+  cardLabel: '{{name}}, {{length}}, {{breath}} breath',
   items: {
     sleep: {
       name: 'Sleep and Regeneration',

@@ -5,7 +5,7 @@ export const sequences: Translation<typeof source> = {
   title: 'Sekwencje',
   subtitle: 'Osiem podróży w Twoim tonie {{note}}',
   subtitleWithoutNote: 'W tonie {{note}}, dopóki nie znajdziesz swojego',
-  cardLabel: '{{name}}, {{length}}, oddech {{breath}}',
+  cardLabel: '{{name}}, {{length}}, {{breath}} to rytm oddechu',
   items: {
     sleep: {
       name: 'Sen i regeneracja',

@@ -8,7 +8,7 @@ export interface PressableRowProps extends RowProps {
   onPress: () => void;
   role?: Extract<Role, 'button' | 'switch' | 'radio'>;
   isChecked?: boolean;
-  /** Spoken after the title, for what `children` shows. */
+  /** Spoken after the title and the detail, for what `children` shows. */
   valueText?: string;
 }
 
@@ -22,9 +22,8 @@ export function PressableRow({
   return (
     <Pressable
       role={role}
-      aria-label={valueText === undefined ? rowProps.title : `${rowProps.title}, ${valueText}`}
+      aria-label={[rowProps.title, rowProps.detail, valueText].filter(Boolean).join(', ')}
       aria-checked={isChecked}
-      accessibilityHint={rowProps.detail}
       onPress={() => onPress()}
       style={({ pressed }) => pressed && styles.pressed}
     >
